@@ -1,0 +1,14 @@
+/** Spaces, dots, dashes, brackets, and the invisible formatting characters that chat apps add. */
+const SEPARATORS = /[\s.()[\]\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g;
+
+const GHANA_NUMBER = /^(?:\+2330?|0)([1-9]\d{8})$/;
+
+export function removePhoneSeparators(text: string): string {
+  return text.replace(SEPARATORS, '');
+}
+
+/** Returns `+233` and 9 digits, or null when `text` is not a Ghanaian phone number. */
+export function normalizePhoneNumber(text: string): string | null {
+  const nationalNumber = GHANA_NUMBER.exec(removePhoneSeparators(text))?.[1];
+  return nationalNumber ? `+233${nationalNumber}` : null;
+}

@@ -1,0 +1,41 @@
+export interface TextLimit {
+  min: number;
+  max: number;
+}
+
+export const TEXT_LIMITS = {
+  email: { min: 3, max: 254 },
+  password: { min: 8, max: 128 },
+  businessName: { min: 2, max: 80 },
+  contactName: { min: 2, max: 80 },
+  recipientName: { min: 2, max: 60 },
+  addressText: { min: 1, max: 200 },
+  itemDescription: { min: 0, max: 200 },
+  instructions: { min: 0, max: 500 },
+  note: { min: 0, max: 500 },
+} as const satisfies Record<string, TextLimit>;
+
+export type TextLengthError = 'too_short' | 'too_long';
+
+/** Counts code points, as PostgreSQL's `char_length` does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function getTextLengthError(text: string, limit: TextLimit): TextLengthError | null {
+  const characterCount = countCharacters(text);
+  if (characterCount < limit.min) return 'too_short';
+  if (characterCount > limit.max) return 'too_long';
+  return null;
+}
+
+export function normalizeEmail(text: string): string {
+  return text.trim().toLowerCase();
+}
+
+const EMAIL_FORMAT = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(?:\.[a-z\d-]+)+$/;
+
+export function isValidEmail(text: string): boolean {
+  const email = normalizeEmail(text);
+  return email.length <= TEXT_LIMITS.email.max && EMAIL_FORMAT.test(email);
+}
