@@ -1,0 +1,20 @@
+/** One message per API problem code, and per failure that has no response. */
+export const errors = {
+  network_error: 'We can’t reach Soma. Check your connection and try again.',
+  timeout: 'The network is too slow right now. Please try again.',
+  unknown: 'Something went wrong on our side. Please try again.',
+  validation_failed: 'Some details aren’t right. Check them and try again.',
+  invalid_credentials: 'That email and password don’t match.',
+  email_taken: 'This email already has an account. Sign in instead.',
+  unauthorized: 'Please sign in again.',
+  vendor_not_approved: 'Your business must be approved before it can send batches.',
+  profile_missing: 'Finish your business profile first.',
+  not_found: 'We couldn’t find this. It may have been deleted.',
+  batch_changed: 'This batch has changed. Check it and try again.',
+  price_changed: 'The price has changed. Check it and try again.',
+  batch_empty: 'Add at least one stop',
+  city_unavailable: 'Soma isn’t delivering in this city right now.',
+  payload_too_large: 'This is too large to send at once. Make it smaller and try again.',
+  rate_limited: 'Too many tries. Wait a few minutes and try again.',
+  database_unavailable: 'Soma is unavailable for a moment. Please try again shortly.',
+} as const;

@@ -1,0 +1,5 @@
+/** A pasted row under review. */
+export interface ImportRow {
+  id: string;
+  lineNumber: number;
+}

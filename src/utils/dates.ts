@@ -1,0 +1,49 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import timezone from 'dayjs/plugin/timezone';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** An ISO 8601 timestamp or epoch milliseconds. */
+export type Timestamp = string | number;
+
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+
+function convertToAccraTime(timestamp: Timestamp): Dayjs {
+  return dayjs.utc(timestamp).tz('Africa/Accra');
+}
+
+/** "11:20" */
+export function formatTime(timestamp: Timestamp): string {
+  return convertToAccraTime(timestamp).format('HH:mm');
+}
+
+/** "9 Jan", with the year when it is not the year of `now`. */
+export function formatDate(timestamp: Timestamp, now: Timestamp = Date.now()): string {
+  const date = convertToAccraTime(timestamp);
+  return date.format(date.year() === convertToAccraTime(now).year() ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** Returns the date in Accra as `YYYY-MM-DD`. */
+export function getCalendarDate(timestamp: Timestamp): string {
+  return convertToAccraTime(timestamp).format(CALENDAR_DATE_FORMAT);
+}
+
+export function addDays(calendarDate: string, dayCount: number): string {
+  return dayjs.utc(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}
+
+export function getHourOfDay(timestamp: Timestamp): number {
+  return convertToAccraTime(timestamp).hour();
+}
+
+export function getRelativeDay(
+  timestamp: Timestamp,
+  now: Timestamp = Date.now(),
+): 'today' | 'yesterday' | null {
+  const date = getCalendarDate(timestamp);
+  const today = getCalendarDate(now);
+  if (date === today) return 'today';
+  return date === addDays(today, -1) ? 'yesterday' : null;
+}

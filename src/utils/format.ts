@@ -1,0 +1,38 @@
+import type { Point } from '@domain/geo';
+import { convertToPesewas } from '@domain/money';
+
+export const CURRENCY_SYMBOL = 'GH₵';
+
+/** 1245 → "1,245". */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+/** 1245.5 → "GH₵1,245.50". */
+export function formatAmount(amount: number): string {
+  const pesewas = convertToPesewas(amount);
+  const digits = String(Math.abs(pesewas)).padStart(3, '0');
+  const sign = pesewas < 0 ? '−' : '';
+  return `${sign}${CURRENCY_SYMBOL}${formatCount(Number(digits.slice(0, -2)))}.${digits.slice(-2)}`;
+}
+
+/** 6.5 → "6.5 km". */
+export function formatDistance(distanceKm: number): string {
+  return `${distanceKm.toFixed(1)} km`;
+}
+
+export function formatCoordinates({ lat, lng }: Point): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+const NORMALIZED_PHONE_NUMBER = /^\+233(\d{2})(\d{3})(\d{4})$/;
+
+/** "+233240000301" → "024 000 0301". Any other text is returned unchanged. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(NORMALIZED_PHONE_NUMBER, '0$1 $2 $3');
+}
+
+/** "+233240000301" → "+233 24 000 0301". Any other text is returned unchanged. */
+export function formatInternationalPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(NORMALIZED_PHONE_NUMBER, '+233 $1 $2 $3');
+}
