@@ -4,18 +4,50 @@ const path = require('node:path');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.soma.vendor';
+const BRAND_COLOR = '#0B4A3A';
 
 /**
  * Returns an absolute path, because the Expo roots in dev/ reuse this configuration.
  *
- * @param {string} fileName
+ * @param {string} relativePath
  */
-function resolveAsset(fileName) {
-  return path.join(__dirname, 'assets', fileName);
+function resolvePath(relativePath) {
+  return path.resolve(__dirname, relativePath);
 }
+
+/** @type {NonNullable<import('expo/config').ExpoConfig['plugins']>} */
+const PERMISSION_PLUGINS = [
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission:
+        'Soma uses your location to centre the map when you place a pickup or delivery pin.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      photosPermission:
+        'Soma uses the photo you choose to show heroes your shopfront, so they can find the pickup.',
+      cameraPermission: false,
+      microphonePermission: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+];
 
 /** @returns {import('expo/config').ExpoConfig} */
 module.exports = function createAppConfig() {
+  // Release is the default, so that a forgotten variable cannot skip the release checks.
+  const isRelease = process.env.APP_VARIANT !== 'development';
+  const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+  const iosFirebaseFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
+  const isCrashReportingEnabled = Boolean(androidFirebaseFile || iosFirebaseFile);
+  const easProjectId = process.env.EAS_PROJECT_ID;
+
   return {
     name: 'Soma',
     slug: 'soma',
@@ -24,9 +56,49 @@ module.exports = function createAppConfig() {
     platforms: ['android', 'ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
-    icon: resolveAsset('icon.png'),
-    android: { package: APPLICATION_ID },
-    ios: { bundleIdentifier: APPLICATION_ID },
-    plugins: ['expo-router'],
+    icon: resolvePath('assets/icon.png'),
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: resolvePath('assets/adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+      googleServicesFile: androidFirebaseFile,
+      // Drafts hold recipients' names, phone numbers and addresses.
+      allowBackup: false,
+      // Libraries declare these. The system's photo and document pickers need neither storage one.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      googleServicesFile: iosFirebaseFile,
+      config: { usesNonExemptEncryption: false },
+    },
+    plugins: [
+      'expo-router',
+      [
+        'expo-splash-screen',
+        {
+          image: resolvePath('assets/splash-icon.png'),
+          imageWidth: 120,
+          backgroundColor: BRAND_COLOR,
+        },
+      ],
+      ...PERMISSION_PLUGINS,
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+      // Firebase is linked even without its configuration files, and needs dynamic frameworks.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+      [resolvePath('plugins/withAsyncStorageSize.js'), { megabytes: 100 }],
+      // These fail prebuild without the configuration files.
+      ...(isCrashReportingEnabled
+        ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+        : []),
+      ...(isRelease ? [resolvePath('plugins/withReleaseChecks.js')] : []),
+    ],
+    extra: { isCrashReportingEnabled, eas: { projectId: easProjectId } },
   };
 };

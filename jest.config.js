@@ -45,6 +45,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render of a test file loads every route.
   testTimeout: 60_000,
+  maxWorkers: process.env.CI ? '100%' : '50%',
   projects: [
     {
       ...sharedOptions,

@@ -1,0 +1,60 @@
+// Exports the production bundles, and fails if one contains development code.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { RELEASE_ENVIRONMENT } from './releaseEnvironment';
+
+const OUTPUT_DIRECTORY = 'dist';
+const PLATFORMS = ['android', 'ios'] as const;
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|test|e2e|bench)\/|^\/server\/(?!src\/domain\/)|^\/(app|src)\/.*\.test\.tsx?$/;
+
+interface PlatformMetadata {
+  bundle: string;
+  assets: { path: string }[];
+}
+
+function exportBundles(): void {
+  // Hermes ships no bytecode compiler for Linux on Arm.
+  const hasBytecodeCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  const expoArguments = [
+    ...['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    ...(hasBytecodeCompiler ? [] : ['--no-bytecode']),
+  ];
+  execFileSync('npx', ['expo', ...expoArguments], { env: RELEASE_ENVIRONMENT, stdio: 'inherit' });
+}
+
+function readOutputJson<T>(relativePath: string): T {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+}
+
+function assertNoDevelopmentSources(bundlePath: string): void {
+  const { sources } = readOutputJson<{ sources: string[] }>(`${bundlePath}.map`);
+  // The pattern would match nothing if source maps changed their path format.
+  assert.ok(sources.includes('/index.ts'), `${bundlePath}.map does not list /index.ts.`);
+  assert.deepEqual(
+    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+    [],
+    `${bundlePath} contains development code.`,
+  );
+}
+
+function measureMegabytes({ bundle, assets }: PlatformMetadata): number {
+  const byteCount = [bundle, ...new Set(assets.map((asset) => asset.path))]
+    .map((relativePath) => statSync(path.join(OUTPUT_DIRECTORY, relativePath)).size)
+    .reduce((total, size) => total + size);
+  return byteCount / 1_000_000;
+}
+
+exportBundles();
+const { fileMetadata } = readOutputJson<{
+  fileMetadata: Record<(typeof PLATFORMS)[number], PlatformMetadata>;
+}>('metadata.json');
+for (const platform of PLATFORMS) {
+  assertNoDevelopmentSources(fileMetadata[platform].bundle);
+  const megabytes = measureMegabytes(fileMetadata[platform]).toFixed(2);
+  console.log(`${platform}: no development code; ${megabytes} MB with assets.`);
+}
