@@ -46,7 +46,6 @@ module.exports = function createAppConfig() {
   const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
   const iosFirebaseFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
   const isCrashReportingEnabled = Boolean(androidFirebaseFile || iosFirebaseFile);
-  const easProjectId = process.env.EAS_PROJECT_ID;
 
   return {
     name: 'Soma',
@@ -99,6 +98,12 @@ module.exports = function createAppConfig() {
         : []),
       ...(isRelease ? [resolvePath('plugins/withReleaseChecks.js')] : []),
     ],
-    extra: { isCrashReportingEnabled, eas: { projectId: easProjectId } },
+    extra: {
+      isCrashReportingEnabled,
+      privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+      supportEmail: process.env.SUPPORT_EMAIL,
+      supportPhone: process.env.SUPPORT_PHONE,
+      eas: { projectId: process.env.EAS_PROJECT_ID },
+    },
   };
 };

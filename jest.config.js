@@ -38,7 +38,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
-    setupFiles: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/nativeModules.ts'],
+    setupFiles: ['<rootDir>/test/setup/sharedModules.ts', '<rootDir>/test/setup/nativeModules.ts'],
   };
 }
 
@@ -53,7 +53,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       globals: { __DEV__: true },
-      setupFiles: ['<rootDir>/test/setup/storage.ts'],
+      setupFiles: ['<rootDir>/test/setup/sharedModules.ts'],
     },
     createPlatformProject('android'),
     createPlatformProject('ios'),

@@ -1,21 +1,24 @@
 // @ts-check
 const { withDangerousMod } = require('expo/config-plugins');
 
-const DEVELOPMENT_HINT = 'For a development build, set APP_VARIANT=development.';
+const SHARED_VARIABLES = ['PRIVACY_POLICY_URL', 'SUPPORT_EMAIL', 'SUPPORT_PHONE'];
+const REQUIRED_VARIABLES = {
+  android: ['GOOGLE_MAPS_ANDROID_API_KEY', ...SHARED_VARIABLES],
+  ios: SHARED_VARIABLES,
+};
 
-function assertHttpsApiUrl() {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+/** @param {'android' | 'ios'} platform */
+function assertReleaseSettings(platform) {
+  const environment = process.env;
+  const missingSettings = REQUIRED_VARIABLES[platform].filter((name) => !environment[name]);
+  const apiUrl = environment.EXPO_PUBLIC_API_URL ?? '';
   if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
-    throw new Error(
-      `A release build requires an HTTPS EXPO_PUBLIC_API_URL, received "${apiUrl}". ${DEVELOPMENT_HINT}`,
-    );
+    missingSettings.push(`an HTTPS EXPO_PUBLIC_API_URL (received "${apiUrl}")`);
   }
-}
-
-function assertMapsApiKey() {
-  if (!process.env.GOOGLE_MAPS_ANDROID_API_KEY) {
+  if (missingSettings.length > 0) {
     throw new Error(
-      `An Android release build requires GOOGLE_MAPS_ANDROID_API_KEY. ${DEVELOPMENT_HINT}`,
+      `A release build requires ${missingSettings.join(', ')}. ` +
+        'For a development build, set APP_VARIANT=development.',
     );
   }
 }
@@ -27,19 +30,11 @@ function assertMapsApiKey() {
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = function withReleaseChecks(config) {
-  const configWithAndroidChecks = withDangerousMod(config, [
-    'android',
-    (modConfig) => {
-      assertHttpsApiUrl();
-      assertMapsApiKey();
-      return modConfig;
-    },
-  ]);
-  return withDangerousMod(configWithAndroidChecks, [
-    'ios',
-    (modConfig) => {
-      assertHttpsApiUrl();
-      return modConfig;
-    },
-  ]);
+  /** @type {import('expo/config-plugins').Mod<unknown>} */
+  const checkSettings = (modConfig) => {
+    assertReleaseSettings(modConfig.modRequest.platform);
+    return modConfig;
+  };
+  const configWithAndroidCheck = withDangerousMod(config, ['android', checkSettings]);
+  return withDangerousMod(configWithAndroidCheck, ['ios', checkSettings]);
 };

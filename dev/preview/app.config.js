@@ -1,8 +1,8 @@
 // @ts-check
-const createAppConfig = require('../../app.config');
+const createPhoneConfig = require('../phone/app.config');
 
 /** @returns {import('expo/config').ExpoConfig} */
 module.exports = function createPreviewConfig() {
-  const config = createAppConfig();
+  const config = createPhoneConfig();
   return { ...config, platforms: ['web'], web: { output: 'single', favicon: config.icon } };
 };

@@ -1,7 +1,10 @@
-/** Settings that satisfy a release build's checks. Nothing connects to the address or uses the key. */
+/** Settings that satisfy a release build's checks. The checks only read them. */
 export const RELEASE_ENVIRONMENT = {
   ...process.env,
   APP_VARIANT: 'release',
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
   GOOGLE_MAPS_ANDROID_API_KEY: 'example-key',
+  PRIVACY_POLICY_URL: 'https://example.com/privacy',
+  SUPPORT_EMAIL: 'support@example.com',
+  SUPPORT_PHONE: '+233200000000',
 };
