@@ -1,1 +1,34 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Soma',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  retry: 'Try again',
+  undo: 'Undo',
+  loading: 'Loading',
+  loadFailed: 'This didn’t load',
+  offlineBanner: 'You’re offline. Drafts are saved on this phone.',
+  showText: 'Show',
+  hideText: 'Hide',
+  stepState: {
+    done: 'Done',
+    current: 'Current step',
+    upcoming: 'Not reached yet',
+    failed: 'Stopped here',
+  },
+  tabs: { dashboard: 'Dashboard', batches: 'Batches', profile: 'Profile' },
+  approvalStatus: {
+    pending: 'Awaiting approval',
+    approved: 'Approved',
+    rejected: 'Not approved',
+    suspended: 'Suspended',
+  },
+  notFound: {
+    title: 'This page isn’t here',
+    message: 'The link may be old or mistyped.',
+    action: 'Go to Soma',
+  },
+} as const;
