@@ -4,7 +4,6 @@ const path = require('node:path');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'com.soma.vendor';
-const BRAND_COLOR = '#0B4A3A';
 
 /**
  * Returns an absolute path, because the Expo roots in dev/ reuse this configuration.
@@ -60,7 +59,8 @@ module.exports = function createAppConfig() {
       package: APPLICATION_ID,
       adaptiveIcon: {
         foregroundImage: resolvePath('assets/adaptive-icon.png'),
-        backgroundColor: BRAND_COLOR,
+        monochromeImage: resolvePath('assets/adaptive-icon.png'),
+        backgroundColor: '#F4B63F',
       },
       googleServicesFile: androidFirebaseFile,
       // Drafts hold recipients' names, phone numbers and addresses.
@@ -83,8 +83,9 @@ module.exports = function createAppConfig() {
         'expo-splash-screen',
         {
           image: resolvePath('assets/splash-icon.png'),
-          imageWidth: 120,
-          backgroundColor: BRAND_COLOR,
+          imageWidth: 96,
+          backgroundColor: '#0B4A3A',
+          dark: { image: resolvePath('assets/splash-icon.png'), backgroundColor: '#0A1411' },
         },
       ],
       ...PERMISSION_PLUGINS,

@@ -1,0 +1,28 @@
+// Each component renders a View with its props, so that tests can read them and fire their events.
+import { useEffect, useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export const animateToRegion = jest.fn();
+
+interface MapViewProps extends ViewProps {
+  ref?: Ref<unknown>;
+  onMapReady?: () => void;
+}
+
+export default function MapView({ ref, onMapReady, ...props }: MapViewProps): ReactElement {
+  useImperativeHandle(ref, () => ({ animateToRegion }));
+  useEffect(() => onMapReady?.(), [onMapReady]);
+  return <View testID="native-map" {...props} />;
+}
+
+export function Marker(props: ViewProps): ReactElement {
+  return <View testID="native-marker" {...props} />;
+}
+
+export function Polygon(props: ViewProps): ReactElement {
+  return <View testID="native-polygon" {...props} />;
+}
+
+export function Polyline(props: ViewProps): ReactElement {
+  return <View testID="native-polyline" {...props} />;
+}
