@@ -1,0 +1,90 @@
+import { collapseWhitespace, MAX_LINE_LENGTH, trimPunctuation, truncateText } from './cleanText';
+import { isNoiseLine, isTotalLine, removeGreeting } from './noise';
+import { containsPhone } from './phones';
+import { findDanglingLabel, tokenizeLine } from './tokenizeLine';
+import type { Token } from './types';
+
+/** What precedes a line. A 'listItem' also separates it more firmly than an empty line does. */
+export type LineBoundary = 'none' | 'paragraph' | 'listItem';
+
+export interface ChatLine {
+  lineNumber: number;
+  text: string;
+  tokens: Token[];
+  sender: string;
+  boundary: LineBoundary;
+  isTotal: boolean;
+}
+
+const DATE = '\\d{1,4}[/.-]\\d{1,2}(?:[/.-]\\d{2,4})?';
+const TIME = '\\d{1,2}[:.]\\d\\d(?::\\d\\d)?(?: ?[ap]\\.? ?m\\.?)?';
+const TIMESTAMP = `(?:${DATE},? (?:at )?${TIME}|${TIME}(?:, ${DATE})?)`;
+const MESSAGE_HEADER = new RegExp(
+  `^(?:\\[${TIMESTAMP}\\]|${DATE},? ${TIME} -) (?:([^:]{1,60}):(?: |$))?`,
+  'i',
+);
+const EDITED_MARK = /<this message was edited>$/i;
+
+const LIST_NUMBER =
+  /^(?:\d{1,4}(?:\.(?!\d)|\.(?=0\d{9})|\)|:(?!\d)| ?[-–](?= |[a-z]))|\(\d{1,4}\)|#\d{1,4}\b|(?:\d\u20e3)+|🔟|(?:order|stop|delivery|customer|drop) ?(?:no\.? ?|#)?\d{1,4}(?:[.:)]| -|$))[ .:-]*/i;
+const BULLET = /^(?:[•·>~*]+|[-–—]+(?!\d{1,5}$)) ?/;
+const HORIZONTAL_RULE = /^[-–—_=*.~•]{3,}$/;
+const TEXT_FORMATTING = /\*|```|(?<![^ ])_|_(?![^ :,])/g;
+/** Symbols, dingbats and, by their surrogate pairs, the emoji planes. */
+const EMOJI = /(?:[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff])+/g;
+const EMOJI_LABELS: [RegExp, string][] = [
+  [/(?:📍|🏠|📌)(?![a-z ]{0,20}:(?!\/))/gi, ' Address: '],
+  [/(?:📦|🛍|🛒)(?![a-z ]{0,20}:)/gi, ' Item: '],
+  [/📝(?![a-z ]{0,20}:)/gi, ' Note: '],
+];
+
+function replaceEmoji(text: string): string {
+  // An emoji that starts a whole order is its bullet, not a label.
+  const withoutBullet = containsPhone(text)
+    ? text.replace(new RegExp(`^${EMOJI.source}`), '')
+    : text;
+  const labelled = EMOJI_LABELS.reduce(
+    (result, [pattern, label]) => result.replace(pattern, label),
+    withoutBullet,
+  );
+  return collapseWhitespace(labelled.replace(EMOJI, ' | ')).replace(/^[| ]+/, '');
+}
+
+/** Yields the lines that hold a part of a stop, without timestamps, list markers and formatting. */
+export function* readChatLines(lines: readonly string[]): Generator<ChatLine> {
+  let sender = '';
+  let boundary: LineBoundary = 'paragraph';
+  let danglingLabel = '';
+
+  for (const [index, rawLine] of lines.entries()) {
+    let text = collapseWhitespace(truncateText(rawLine).replace(/\t/g, ' | '));
+    const header = MESSAGE_HEADER.exec(text);
+    if (header) {
+      sender = trimPunctuation((header[1] ?? '').replace(EMOJI, '').replace(/^~/, ''));
+      text = text.slice(header[0].length).replace(EDITED_MARK, '');
+    }
+    const isBlank = text === '' || HORIZONTAL_RULE.test(text);
+    if ((header || isBlank) && boundary === 'none') boundary = 'paragraph';
+    if (isBlank) continue;
+
+    let content = text.replace(TEXT_FORMATTING, '').trim().replace(BULLET, '');
+    if (LIST_NUMBER.test(content)) boundary = 'listItem';
+    content = removeGreeting(replaceEmoji(content.replace(LIST_NUMBER, '')));
+    if (findDanglingLabel(content)) {
+      danglingLabel = content;
+      continue;
+    }
+    if (isNoiseLine(content)) continue;
+
+    const isLabelValue = danglingLabel !== '' && !content.includes(':') && !containsPhone(content);
+    const tokens: Token[] =
+      rawLine.trim().length > MAX_LINE_LENGTH
+        ? [{ kind: 'text', text }]
+        : tokenizeLine(isLabelValue ? `${danglingLabel} ${content}` : content);
+    danglingLabel = '';
+    if (tokens.length === 0) continue;
+
+    yield { lineNumber: index + 1, text, tokens, sender, boundary, isTotal: isTotalLine(content) };
+    boundary = 'none';
+  }
+}

@@ -1,0 +1,31 @@
+/** Control characters other than tab and line breaks, direction marks, joiners and the BOM. */
+const INVISIBLE_CHARACTERS =
+  /[\0-\b\x0e-\x1f\x7f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const EDGE_PUNCTUATION = ' ,;:|/=-–—•·';
+
+/** Bounds the work of every pattern. No valid row is this long. */
+export const MAX_LINE_LENGTH = 2000;
+
+export function normalizeListText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAKS, '\n').normalize('NFC');
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Removes the separators that remain at the edges of a field once its neighbours are cut out. */
+export function trimPunctuation(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && `${EDGE_PUNCTUATION}.)`.includes(text.charAt(start))) start += 1;
+  while (end > start && `${EDGE_PUNCTUATION}(`.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(start, end);
+}
+
+/** Cuts `text` to `MAX_LINE_LENGTH` without splitting a surrogate pair. */
+export function truncateText(text: string): string {
+  if (text.length <= MAX_LINE_LENGTH) return text;
+  return text.slice(0, MAX_LINE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}

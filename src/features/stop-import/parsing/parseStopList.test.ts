@@ -1,0 +1,14 @@
+import { CHAT_LINE_FIXTURES } from './fixtures/chatLines';
+import { CHAT_MESSAGE_FIXTURES } from './fixtures/chatMessages';
+import { TABLE_FIXTURES } from './fixtures/tables';
+import { parseStopList } from './parseStopList';
+
+describe.each([
+  ['chat lines', CHAT_LINE_FIXTURES],
+  ['chat messages', CHAT_MESSAGE_FIXTURES],
+  ['tables', TABLE_FIXTURES],
+])('%s', (_kind, fixtures) => {
+  it.each(fixtures)('reads $name', ({ text, expectedRows }) => {
+    expect(parseStopList(text)).toMatchObject(expectedRows);
+  });
+});

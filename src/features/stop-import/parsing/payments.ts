@@ -1,0 +1,53 @@
+import { CURRENCY_PATTERN } from '@domain/money';
+
+import { extractTokens } from './tokens';
+import type { Token, TokenKind } from './types';
+
+const NUMBER = '\\d+(?:[.,]\\d+)*';
+const CURRENCY = `(?:${CURRENCY_PATTERN}|\\$|usd)`;
+/** "50k" is captured whole, so that it is refused instead of read as 50. */
+const PREFIXED_AMOUNT = `(?<![a-z])${CURRENCY}\\.? ?-?(?:\\d{1,2} \\d{3}(?:[.,]\\d\\d?)?(?!\\d)|${NUMBER})(?:k\\b|${CURRENCY}(?![a-z]))?`;
+const SUFFIXED_AMOUNT = `(?<![a-z\\d]|\\d[.,])${NUMBER} ?${CURRENCY}(?![a-z]| ?[₵¢]|\\.? ?\\d)`;
+const MARKED_AMOUNT = `(?:${PREFIXED_AMOUNT}|${SUFFIXED_AMOUNT})`;
+const ANY_AMOUNT = `(?:${MARKED_AMOUNT}|${NUMBER}(?![a-z\\d]))`;
+
+const DUE_WORDS =
+  'c\\.?o\\.?d\\.?|cash on delivery|(?:to )?collect|balance|bal\\.?|to pay|owing|owes';
+const DUE_AMOUNT = new RegExp(
+  `\\b(?:${DUE_WORDS})(?: is| of)?[ :-]{0,3}(${ANY_AMOUNT})|(${MARKED_AMOUNT}) \\(?(?:${DUE_WORDS})(?![a-z])`,
+  'gi',
+);
+const CUED_AMOUNT = new RegExp(
+  `\\b(?:amount|amt|price|cash)(?: is)? (${ANY_AMOUNT})|${MARKED_AMOUNT}`,
+  'gi',
+);
+const MARKED_AMOUNT_PATTERN = new RegExp(MARKED_AMOUNT, 'i');
+
+const PART_PAID =
+  /\b(?:(?:part(?:ly|ially)?|half)[ -]pa(?:id|yment)|paid (?:half|part|(?:for )?delivery)|deposit|delivery(?: fee)? paid)\b/gi;
+const UNPAID =
+  /\b(?:(?:not|hasn['’]?t|has not)(?: yet)? paid(?: yet)?|unpaid|(?:to be paid|yet to pay|will pay|pay(?:ment|s)?|paid|cash) (?:on|upon) (?:delivery|arrival)|to be paid|yet to pay|(?<!no )cod)\b/gi;
+const PAID =
+  /\b(?:(?:(?:already|has|fully|momo) |pre-?)?paid(?: (?:already|in full|online|(?:(?:via|by|with|on|through) )?(?:momo|mobile money|card|bank|cash)))?|no (?:cod|cash)|nothing to collect)\b/gi;
+
+export const BARE_NUMBER = new RegExp(`^-?${NUMBER}$|^\\d{1,2} \\d{3}(?:[.,]\\d\\d?)?$`);
+
+export function findMarkedAmount(text: string): string | null {
+  return MARKED_AMOUNT_PATTERN.exec(text)?.[0] ?? null;
+}
+
+/** Extracts amounts that a currency or a word marks, and words such as "paid". */
+export function extractPayments(tokens: readonly Token[]): Token[] {
+  const steps: [RegExp, TokenKind][] = [
+    [DUE_AMOUNT, 'due'],
+    [CUED_AMOUNT, 'amount'],
+    [PART_PAID, 'partPaid'],
+    [UNPAID, 'unpaid'],
+    [PAID, 'paid'],
+  ];
+  return steps.reduce(
+    (result, [pattern, kind]) =>
+      extractTokens(result, pattern, (match) => [{ kind, text: match[1] ?? match[2] ?? match[0] }]),
+    [...tokens],
+  );
+}
