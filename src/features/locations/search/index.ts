@@ -1,0 +1,5 @@
+export { findNearestPlace, formatPlaceAddress, type NearestPlace } from './findNearestPlace';
+export { matchAddress } from './matchAddress';
+export { createPlaceIndex, createPlaceIndexAsync } from './placeIndex';
+export { searchPlaces } from './searchPlaces';
+export type { AddressMatch, Place, PlaceIndex } from './types';
