@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'Expected a URL such as postgres://user:password@host:5432/database',
+  }),
+});
+
+const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+});
+
+export interface Config {
+  databaseUrl: string;
+  port: number;
+  host: string;
+  trustedProxyCount: number;
+  logLevel: string;
+}
+
+function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
+  const result = schema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+/** For commands that need the database and none of the HTTP server's settings. */
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = parseEnvironment(serverEnvironmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    port: variables.PORT,
+    host: variables.HOST,
+    trustedProxyCount: variables.TRUST_PROXY,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

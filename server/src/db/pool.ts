@@ -1,0 +1,43 @@
+import pg, { type Pool, type PoolClient, type QueryResult, type QueryResultRow } from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool, or the client of an open transaction. */
+export type Queryable = Pool | PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+
+/** Makes rows match the API's types: numbers for amounts and counts, ISO 8601 text for times. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { NUMERIC, INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(NUMERIC, Number);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // An 'error' event without a listener ends the process. A client emits one when its connection
+  // drops; the pool repeats it for an idle client, which the client's listener has already logged.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
+  });
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** For statements that always return a row, such as an INSERT with RETURNING. */
+export function getFirstRow<Row extends QueryResultRow>(result: QueryResult<Row>): Row {
+  const [row] = result.rows;
+  if (!row) throw new Error(`Expected a row from ${result.command}, received none`);
+  return row;
+}

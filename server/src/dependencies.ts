@@ -1,0 +1,13 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './time/clock.ts';
+
+/** What most services need. The HTTP server and the operator commands both provide it. */
+export interface ServiceContext {
+  pool: Pool;
+  clock: Clock;
+}
+
+export interface AppDependencies extends ServiceContext {
+  logger: Logger;
+}

@@ -1,0 +1,42 @@
+import type { Response } from 'express';
+import type { z } from 'zod';
+import type { ZodOpenApiContentObject } from 'zod-openapi';
+
+/** How a handler's result is sent, and how the OpenAPI document describes it. */
+export interface ResponseFormat<Result> {
+  status: number;
+  content?: ZodOpenApiContentObject;
+  send(response: Response, result: Result): void | Promise<void>;
+}
+
+export function createJsonResponse<Result>(
+  schema: z.ZodType<Result>,
+  status = 200,
+): ResponseFormat<Result> {
+  return {
+    status,
+    content: { 'application/json': { schema } },
+    send(response, result) {
+      response.json(result);
+    },
+  };
+}
+
+/** A client may store this response and revalidate it with the ETag that Express adds. */
+export function createCacheableJsonResponse<Result>(
+  schema: z.ZodType<Result>,
+): ResponseFormat<Result> {
+  return {
+    ...createJsonResponse(schema),
+    send(response, result) {
+      response.set('Cache-Control', 'private, no-cache').json(result);
+    },
+  };
+}
+
+export const NO_CONTENT_RESPONSE: ResponseFormat<void> = {
+  status: 204,
+  send(response) {
+    response.end();
+  },
+};

@@ -1,0 +1,46 @@
+import type { Point } from '../../domain/geo.ts';
+import { sumAmounts } from '../../domain/money.ts';
+import { calculateStopPrice } from '../../domain/pricing.ts';
+import { createValidationError } from '../../errors.ts';
+import type { City, Tariff } from '../cities/schemas.ts';
+import type { ServiceArea } from '../cities/service.ts';
+import type { StopPricing } from '../stops/schemas.ts';
+
+export interface BatchPricing {
+  city: City;
+  tariff: Tariff;
+  totalCost: number;
+}
+
+interface BatchLocations<Stop extends Point> {
+  pickupLat: number;
+  pickupLng: number;
+  stops: readonly Stop[];
+}
+
+/** Throws `validation_failed` with every location that is outside the service area. */
+export function priceBatch<Stop extends Point>(
+  { city, tariff, locateZone }: ServiceArea,
+  locations: BatchLocations<Stop>,
+): BatchPricing & { stops: (Stop & StopPricing)[] } {
+  const pickup = { lat: locations.pickupLat, lng: locations.pickupLng };
+  const invalidPaths = locateZone(pickup) ? [] : ['pickupLat'];
+  const stops: (Stop & StopPricing)[] = [];
+
+  for (const [index, stop] of locations.stops.entries()) {
+    const zone = locateZone(stop);
+    if (zone) {
+      const { distanceKm, cost } = calculateStopPrice(pickup, stop, tariff);
+      stops.push({ ...stop, zoneId: zone.id, zoneName: zone.name, distanceKm, cost });
+    } else {
+      invalidPaths.push(`stops.${index}.lat`);
+    }
+  }
+
+  if (invalidPaths.length > 0) {
+    throw createValidationError(
+      invalidPaths.map((path) => ({ path, code: 'outside_service_area' })),
+    );
+  }
+  return { city, tariff, stops, totalCost: sumAmounts(stops.map((stop) => stop.cost)) };
+}

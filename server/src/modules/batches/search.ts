@@ -1,0 +1,37 @@
+import { removePhoneSeparators } from '../../domain/phone.ts';
+import type { StopInput } from '../stops/schemas.ts';
+
+const COUNTRY_CODE = '+233';
+
+/** Removes differences of case, accents, apostrophes and spacing, and spells ɛ and ɔ as e and o. */
+function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\p{Mark}'’]/gu, '')
+    .replaceAll('ɛ', 'e')
+    .replaceAll('ɔ', 'o')
+    .replace(/\s+/g, ' ');
+}
+
+/** Returns one line per distinct name and phone number, the latter in both of its forms. */
+export function createSearchText(
+  stops: readonly Pick<StopInput, 'recipientName' | 'recipientPhone'>[],
+): string {
+  const lines = new Set<string>();
+  for (const { recipientName, recipientPhone } of stops) {
+    lines.add(normalizeSearchText(recipientName));
+    lines.add(recipientPhone);
+    lines.add(recipientPhone.replace(COUNTRY_CODE, '0'));
+  }
+  return [...lines].join('\n');
+}
+
+/** Returns the substring to look for in a batch's search text. */
+export function createSearchTerm(query: string): string {
+  const phoneText = removePhoneSeparators(query);
+  const isPartOfPhoneNumber = /^\+?\d+$/.test(phoneText);
+  return isPartOfPhoneNumber
+    ? phoneText.replace(/^(\+|00)2330?/, COUNTRY_CODE)
+    : normalizeSearchText(query);
+}

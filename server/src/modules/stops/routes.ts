@@ -1,0 +1,39 @@
+import { AppError } from '../../errors.ts';
+import { defineRoute } from '../../http/define-route.ts';
+import { createJsonResponse } from '../../http/response-formats.ts';
+import { idParamsSchema } from '../../validation.ts';
+import { selectStopDetail, selectStopList } from './queries.ts';
+import { stopDetailSchema, stopListSchema } from './schemas.ts';
+
+export const stopRoutes = [
+  defineRoute({
+    operationId: 'listStops',
+    summary: "List a batch's stops in sequence",
+    method: 'get',
+    path: '/batches/:id/stops',
+    auth: 'vendor',
+    params: idParamsSchema,
+    response: createJsonResponse(stopListSchema),
+    errors: ['not_found'],
+    async handle({ pool }, { caller, params }) {
+      const stopList = await selectStopList(pool, caller.vendorId, params.id);
+      if (!stopList) throw new AppError('not_found', `Batch ${params.id} does not exist`);
+      return stopList;
+    },
+  }),
+  defineRoute({
+    operationId: 'getStop',
+    summary: 'Get a stop with its status history',
+    method: 'get',
+    path: '/stops/:id',
+    auth: 'vendor',
+    params: idParamsSchema,
+    response: createJsonResponse(stopDetailSchema),
+    errors: ['not_found'],
+    async handle({ pool }, { caller, params }) {
+      const stop = await selectStopDetail(pool, caller.vendorId, params.id);
+      if (!stop) throw new AppError('not_found', `Stop ${params.id} does not exist`);
+      return stop;
+    },
+  }),
+];

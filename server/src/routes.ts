@@ -1,0 +1,21 @@
+import type { Route } from './http/define-route.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { batchRoutes } from './modules/batches/routes.ts';
+import { cityRoutes } from './modules/cities/routes.ts';
+import { healthRoutes } from './modules/health/routes.ts';
+import { placeRoutes } from './modules/places/routes.ts';
+import { recipientRoutes } from './modules/recipients/routes.ts';
+import { stopRoutes } from './modules/stops/routes.ts';
+import { vendorRoutes } from './modules/vendors/routes.ts';
+
+/** Every route of the API. The Express app and the OpenAPI document are both built from it. */
+export const routes: readonly Route[] = [
+  ...authRoutes,
+  ...vendorRoutes,
+  ...cityRoutes,
+  ...placeRoutes,
+  ...batchRoutes,
+  ...stopRoutes,
+  ...recipientRoutes,
+  ...healthRoutes,
+];

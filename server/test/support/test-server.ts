@@ -1,0 +1,92 @@
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import supertest from 'supertest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createApp } from '../../src/app.ts';
+import { dropDatabase } from '../../src/db/databases.ts';
+import { runMigrations } from '../../src/db/migrations.ts';
+import { createPool } from '../../src/db/pool.ts';
+import type { AppDependencies } from '../../src/dependencies.ts';
+import { startHttpServer, stopHttpServer } from '../../src/http/server.ts';
+import { createLogger } from '../../src/logger.ts';
+import type { Clock } from '../../src/time/clock.ts';
+import { seedCities } from './cities.ts';
+import { createTemporaryDatabase } from './database.ts';
+
+/** The clock's time at the start of each test. */
+export const START_TIME = '2026-06-11T10:00:00.000Z';
+
+/** Stands still until a test moves it. */
+export interface TestClock extends Clock {
+  set(time: string | Date): void;
+  advance(milliseconds: number): void;
+}
+
+export interface TestServer extends AppDependencies {
+  clock: TestClock;
+  databaseUrl: string;
+  url: string;
+  /** Sends requests without a token. */
+  client: supertest.Agent;
+  /** The current test's log output. */
+  logLines: string[];
+}
+
+function createTestClock(): TestClock {
+  let currentTimeMs = Date.parse(START_TIME);
+  return {
+    now: () => new Date(currentTimeMs),
+    set(time) {
+      currentTimeMs = new Date(time).getTime();
+    },
+    advance(milliseconds) {
+      currentTimeMs += milliseconds;
+    },
+  };
+}
+
+/** DELETE takes a few milliseconds on tables this small, where TRUNCATE takes hundreds. */
+async function deleteAllRows({ pool }: TestServer): Promise<void> {
+  const { rows } = await pool.query<{ name: string }>(
+    `SELECT quote_ident(tablename) AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
+  );
+  // Within one statement, foreign keys are checked after all the deletions.
+  const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
+  await pool.query(`WITH ${deletions.join(', ')} SELECT`);
+}
+
+/**
+ * Gives the calling test file a database and an HTTP server of its own. Each test starts with the
+ * cities of `cities.ts` and no other data. The result's fields are set before the first test.
+ */
+export function useTestServer(): TestServer {
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const server = { clock: createTestClock(), logger, logLines } as TestServer;
+  let httpServer: Server;
+
+  beforeAll(async () => {
+    server.databaseUrl = await createTemporaryDatabase();
+    await runMigrations(server.databaseUrl);
+    server.pool = createPool(server.databaseUrl, logger);
+    httpServer = await startHttpServer(createApp(server), { host: '127.0.0.1', port: 0 });
+    server.url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+    server.client = supertest.agent(server.url);
+  });
+
+  beforeEach(async () => {
+    server.clock.set(START_TIME);
+    await deleteAllRows(server);
+    await seedCities(server);
+    logLines.length = 0;
+  });
+
+  afterAll(async () => {
+    await stopHttpServer(httpServer);
+    await server.pool.end();
+    await dropDatabase(server.databaseUrl);
+  });
+
+  return server;
+}
