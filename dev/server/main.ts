@@ -1,0 +1,39 @@
+import { createApp } from '../../server/src/app.ts';
+import { readConfig } from '../../server/src/config.ts';
+import { ensureDatabase, LOCAL_DATABASE_URL } from '../../server/src/db/databases.ts';
+import { runMigrations } from '../../server/src/db/migrations.ts';
+import { createPool } from '../../server/src/db/pool.ts';
+import {
+  startHttpServer,
+  stopHttpServer,
+  waitForShutdownSignal,
+} from '../../server/src/http/server.ts';
+import { createLogger } from '../../server/src/logger.ts';
+import { systemClock } from '../../server/src/time/clock.ts';
+import { formatConnectionHelp } from './connection-help.ts';
+import { addCors } from './cors.ts';
+import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
+import { seedEmptyDatabase } from './seed.ts';
+
+const config = readConfig({ DATABASE_URL: LOCAL_DATABASE_URL, ...process.env });
+
+try {
+  await ensureDatabase(config.databaseUrl);
+} catch (error) {
+  console.error(formatConnectionHelp(config.databaseUrl, error));
+  process.exit(1);
+}
+await runMigrations(config.databaseUrl);
+
+const logger = createLogger(config.logLevel);
+const pool = createPool(config.databaseUrl, logger);
+const dependencies = { pool, clock: systemClock, logger };
+await seedEmptyDatabase(dependencies);
+
+const server = await startHttpServer(addCors(createApp(dependencies, config)), config);
+const sampleEmails = SAMPLE_VENDORS.map(({ email }) => email).join(', ');
+console.log(`Sample logins (password ${SAMPLE_PASSWORD}): ${sampleEmails}`);
+
+await waitForShutdownSignal();
+await stopHttpServer(server);
+await pool.end();
