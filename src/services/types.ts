@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/design-system';
+
 import type { MapViewProps } from './map';
 
 export interface Credentials {
@@ -96,4 +98,6 @@ export interface Services {
   createSocket: SocketFactory;
   push: PushService;
   crashReporter: CrashReporter;
+  /** Makes the system's own views, such as pickers and the keyboard, follow the app's setting. */
+  setSystemAppearance: (appearance: Appearance) => void;
 }

@@ -13,6 +13,7 @@ export const errors = {
   batch_changed: 'This batch has changed. Check it and try again.',
   price_changed: 'The price has changed. Check it and try again.',
   batch_empty: 'Add at least one stop',
+  outside_service_area: 'A pin is outside the delivery area. Move it or remove the stop.',
   city_unavailable: 'Soma isn’t delivering in this city right now.',
   payload_too_large: 'This is too large to send at once. Make it smaller and try again.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',

@@ -9,6 +9,7 @@ import { heroes } from './heroes';
 import { history } from './history';
 import { live } from './live';
 import { locations } from './locations';
+import { navigation } from './navigation';
 import { profile } from './profile';
 import { reports } from './reports';
 import { stopImport } from './stopImport';
@@ -26,6 +27,7 @@ export const en = {
   history,
   live,
   locations,
+  navigation,
   profile,
   reports,
   stopImport,

@@ -6,12 +6,15 @@ export interface ConnectivityState {
   isServerReachable: boolean;
   /** Counts requests that got no response. Each one prompts a reachability check. */
   networkErrorCount: number;
+  /** Counts the app's returns to the foreground. */
+  foregroundCount: number;
 }
 
 const initialState: ConnectivityState = {
   hasNetwork: true,
   isServerReachable: true,
   networkErrorCount: 0,
+  foregroundCount: 0,
 };
 
 export const connectivitySlice = createSlice({
@@ -27,11 +30,15 @@ export const connectivitySlice = createSlice({
     recordNetworkError(state) {
       state.networkErrorCount += 1;
     },
+    recordForeground(state) {
+      state.foregroundCount += 1;
+    },
   },
   selectors: {
     selectIsOnline: (state) => state.hasNetwork && state.isServerReachable,
   },
 });
 
-export const { setHasNetwork, setServerReachable, recordNetworkError } = connectivitySlice.actions;
+export const { setHasNetwork, setServerReachable, recordNetworkError, recordForeground } =
+  connectivitySlice.actions;
 export const { selectIsOnline } = connectivitySlice.selectors;

@@ -40,6 +40,8 @@ export interface PendingSave {
 
 /** Why the server refused the draft. */
 export interface DraftRejection {
+  /** The background sync does not send this revision again. */
+  revision: number;
   code: string;
   stopIds: string[];
   isPickupRejected: boolean;

@@ -1,0 +1,3 @@
+export { RootNavigator } from './components/RootNavigator';
+export { VendorNavigator } from './components/VendorNavigator';
+export { CrashScreen } from './screens/CrashScreen';

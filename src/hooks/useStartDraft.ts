@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+
+import { useAppDispatch } from '@/store/hooks';
+import { draftActions, type NewDraft } from '@/store/slices/drafts';
+
+import { useVendor } from './useVendor';
+
+/** Returns a function that creates a draft, by default at the profile's pickup, and opens it. */
+export function useStartDraft(): (content?: Partial<NewDraft>) => void {
+  const dispatch = useAppDispatch();
+  const vendor = useVendor();
+
+  return (content) => {
+    if (!vendor) return;
+    const pickup = {
+      lat: vendor.pickupLat,
+      lng: vendor.pickupLng,
+      addressText: vendor.pickupAddressText ?? '',
+    };
+    const { payload: draft } = dispatch(draftActions.createDraft({ pickup, ...content }));
+    router.push(`/drafts/${draft.id}`);
+  };
+}

@@ -1,0 +1,62 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryFn, type CombinedState } from '@reduxjs/toolkit/query/react';
+
+import type { Services } from '@/services/types';
+
+import { recordNetworkError } from '../slices/connectivitySlice';
+import { endSession, selectToken, type SessionState } from '../slices/sessionSlice';
+import { createLocalError, type ApiError } from './apiError';
+import { sendRequest, type ApiRequest, type ResponseMeta } from './sendRequest';
+
+/** How long a response is reused by a newly mounted screen before it is fetched again. */
+const FRESH_SECONDS = 60;
+
+const TAG_TYPES = [
+  'Vendor',
+  'ServiceArea',
+  'Recipients',
+  'BatchList',
+  'Batch',
+  'StopList',
+  'Stop',
+  'Heroes',
+  'Metrics',
+] as const;
+
+export type ApiState = CombinedState<Record<never, never>, (typeof TAG_TYPES)[number], 'api'>;
+
+/** Puts saved responses into the cache. */
+export const restoreQueries = createAction<ApiState['queries']>('api/restoreQueries');
+
+const sendAuthenticatedRequest: BaseQueryFn<
+  ApiRequest,
+  unknown,
+  ApiError,
+  object,
+  ResponseMeta
+> = async (request, { dispatch, getState, extra }) => {
+  const { services } = extra as { services: Services };
+  const getToken = (): string | null => selectToken(getState() as { session: SessionState });
+  const token = getToken();
+
+  const result = await sendRequest({ apiUrl: services.apiUrl, token }, request);
+
+  // A response to an earlier session must neither fill the cache nor end the present session.
+  if (getToken() !== token) return { error: createLocalError('cancelled') };
+  if (result.error?.status === 401 && token) dispatch(endSession('expired'));
+  if (result.error?.code === 'network_error') dispatch(recordNetworkError());
+  return result;
+};
+
+export const apiClient = createApi({
+  baseQuery: sendAuthenticatedRequest,
+  tagTypes: TAG_TYPES,
+  refetchOnMountOrArgChange: FRESH_SECONDS,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    restoreQueries.match(action)
+      ? ({ queries: action.payload, mutations: {}, provided: { tags: {}, keys: {} } } as ApiState)
+      : undefined,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,509 @@
+import { apiClient as api } from './apiClient';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signup`,
+        method: 'POST',
+        body: queryArg.signUpInput,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: 'POST',
+        body: queryArg.signInInput,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
+      query: () => ({ url: `/vendor` }),
+    }),
+    saveVendor: build.mutation<SaveVendorApiResponse, SaveVendorApiArg>({
+      query: (queryArg) => ({
+        url: `/vendor`,
+        method: 'PUT',
+        body: queryArg.vendorInput,
+      }),
+    }),
+    listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
+      query: () => ({ url: `/cities` }),
+    }),
+    listZones: build.query<ListZonesApiResponse, ListZonesApiArg>({
+      query: (queryArg) => ({
+        url: `/zones`,
+        params: {
+          cityId: queryArg.cityId,
+        },
+      }),
+    }),
+    getTariff: build.query<GetTariffApiResponse, GetTariffApiArg>({
+      query: (queryArg) => ({
+        url: `/tariff`,
+        params: {
+          cityId: queryArg.cityId,
+        },
+      }),
+    }),
+    listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/places`,
+        params: {
+          cityId: queryArg.cityId,
+        },
+      }),
+    }),
+    listBatches: build.query<ListBatchesApiResponse, ListBatchesApiArg>({
+      query: (queryArg) => ({
+        url: `/batches`,
+        params: {
+          period: queryArg.period,
+          status: queryArg.status,
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createBatch: build.mutation<CreateBatchApiResponse, CreateBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches`,
+        method: 'POST',
+        body: queryArg.createBatchInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getBatch: build.query<GetBatchApiResponse, GetBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateBatch: build.mutation<UpdateBatchApiResponse, UpdateBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.updateBatchInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    deleteBatch: build.mutation<DeleteBatchApiResponse, DeleteBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    submitBatch: build.mutation<SubmitBatchApiResponse, SubmitBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}/submit`,
+        method: 'POST',
+        body: queryArg.submitBatchInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    cancelBatch: build.mutation<CancelBatchApiResponse, CancelBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+        body: queryArg.cancelBatchInput,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listStops: build.query<ListStopsApiResponse, ListStopsApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}/stops`,
+      }),
+    }),
+    getStop: build.query<GetStopApiResponse, GetStopApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listRecipients: build.query<ListRecipientsApiResponse, ListRecipientsApiArg>({
+      query: () => ({ url: `/recipients` }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type SignUpApiResponse = /** status 201 Success */ Session;
+export type SignUpApiArg = {
+  signUpInput: SignUpInput;
+};
+export type SignInApiResponse = /** status 200 Success */ Session;
+export type SignInApiArg = {
+  signInInput: SignInInput;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetVendorApiResponse = /** status 200 Success */ Vendor;
+export type GetVendorApiArg = void;
+export type SaveVendorApiResponse = /** status 200 Success */ Vendor;
+export type SaveVendorApiArg = {
+  vendorInput: VendorInput;
+};
+export type ListCitiesApiResponse = /** status 200 Success */ CityList;
+export type ListCitiesApiArg = void;
+export type ListZonesApiResponse = /** status 200 Success */ ZoneList;
+export type ListZonesApiArg = {
+  cityId: string;
+};
+export type GetTariffApiResponse = /** status 200 Success */ Tariff;
+export type GetTariffApiArg = {
+  cityId: string;
+};
+export type ListPlacesApiResponse = /** status 200 Success */ PlaceList;
+export type ListPlacesApiArg = {
+  cityId: string;
+};
+export type ListBatchesApiResponse = /** status 200 Success */ BatchPage;
+export type ListBatchesApiArg = {
+  period?: 'today' | 'yesterday' | 'all';
+  status?: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  /** Part of the reference, or of a recipient's name or phone number. */
+  q?: string;
+  cursor?: string;
+  limit?: number;
+};
+export type CreateBatchApiResponse = /** status 201 Success */ Batch;
+export type CreateBatchApiArg = {
+  /** A repeat with the same key gets the first successful response. */
+  'Idempotency-Key'?: string;
+  createBatchInput: CreateBatchInput;
+};
+export type GetBatchApiResponse = /** status 200 Success */ Batch;
+export type GetBatchApiArg = {
+  id: string;
+};
+export type UpdateBatchApiResponse = /** status 200 Success */ Batch;
+export type UpdateBatchApiArg = {
+  id: string;
+  /** A repeat with the same key gets the first successful response. */
+  'Idempotency-Key'?: string;
+  updateBatchInput: UpdateBatchInput;
+};
+export type DeleteBatchApiResponse = unknown;
+export type DeleteBatchApiArg = {
+  id: string;
+  /** A repeat with the same key gets the first successful response. */
+  'Idempotency-Key'?: string;
+};
+export type SubmitBatchApiResponse = /** status 200 Success */ Batch;
+export type SubmitBatchApiArg = {
+  id: string;
+  /** A repeat with the same key gets the first successful response. */
+  'Idempotency-Key'?: string;
+  submitBatchInput: SubmitBatchInput;
+};
+export type CancelBatchApiResponse = /** status 200 Success */ Batch;
+export type CancelBatchApiArg = {
+  id: string;
+  /** A repeat with the same key gets the first successful response. */
+  'Idempotency-Key'?: string;
+  cancelBatchInput: CancelBatchInput;
+};
+export type ListStopsApiResponse = /** status 200 Success */ StopList;
+export type ListStopsApiArg = {
+  id: string;
+};
+export type GetStopApiResponse = /** status 200 Success */ StopDetail;
+export type GetStopApiArg = {
+  id: string;
+};
+export type ListRecipientsApiResponse = /** status 200 Success */ RecipientList;
+export type ListRecipientsApiArg = void;
+export type GetHealthApiResponse = /** status 200 Success */ Health;
+export type GetHealthApiArg = void;
+export type Session = {
+  token: string;
+  vendorId: string;
+};
+export type ProblemCode =
+  | 'validation_failed'
+  | 'invalid_credentials'
+  | 'unauthorized'
+  | 'vendor_not_approved'
+  | 'profile_missing'
+  | 'not_found'
+  | 'email_taken'
+  | 'batch_changed'
+  | 'batch_empty'
+  | 'id_conflict'
+  | 'idempotency_key_reused'
+  | 'price_changed'
+  | 'city_unavailable'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'database_unavailable';
+export type FieldError = {
+  path: string;
+  code: string;
+};
+export type Tariff = {
+  cityId: string;
+  baseFee: number;
+  perKmFee: number;
+  minFee: number;
+  updatedAt: string;
+};
+export type Problem = {
+  title: string;
+  status: number;
+  code: ProblemCode;
+  detail: string;
+  errors?: FieldError[];
+  totalCost?: number;
+  tariff?: Tariff;
+};
+export type SignUpInput = {
+  email: string;
+  password: string;
+};
+export type SignInInput = {
+  email: string;
+  password: string;
+};
+export type Vendor = {
+  id: string;
+  email: string;
+  businessName: string;
+  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
+  contactName: string;
+  contactPhone: string;
+  cityId: string;
+  cityName: string;
+  pickupLat: number;
+  pickupLng: number;
+  pickupAddressText: string | null;
+  /** Changes with the shopfront photo. */
+  photoKey: string | null;
+  approvalStatus: 'pending' | 'approved' | 'rejected' | 'suspended';
+  rejectionNote: string | null;
+  createdAt: string;
+};
+export type VendorInput = {
+  businessName: string;
+  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
+  contactName: string;
+  /** +233 or 0, then 9 digits. Stored with +233. */
+  contactPhone: string;
+  cityId: string;
+  pickupLat: number;
+  pickupLng: number;
+  pickupAddressText?: string | null;
+};
+export type City = {
+  id: string;
+  name: string;
+  active: boolean;
+  centerLat: number;
+  centerLng: number;
+};
+export type CityList = {
+  items: City[];
+};
+export type Point = {
+  lat: number;
+  lng: number;
+};
+export type Zone = {
+  id: string;
+  cityId: string;
+  name: string;
+  polygon: Point[];
+};
+export type ZoneList = {
+  items: Zone[];
+};
+export type Place = {
+  name: string;
+  category: string;
+  area: string;
+  lat: number;
+  lng: number;
+};
+export type PlaceList = {
+  items: Place[];
+  attribution: string | null;
+};
+export type BatchHero = {
+  id: string;
+  fullName: string;
+  heroCode: string;
+  phone: string;
+};
+export type TariffFees = {
+  baseFee: number;
+  perKmFee: number;
+  minFee: number;
+};
+export type Batch = {
+  id: string;
+  reference: string;
+  vendorId: string;
+  status: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  version: number;
+  heroId: string | null;
+  hero: BatchHero | null;
+  cityId: string;
+  cityName: string;
+  pickupLat: number;
+  pickupLng: number;
+  pickupAddressText: string | null;
+  note: string | null;
+  tariff: TariffFees;
+  stopCount: number;
+  inTransitCount: number;
+  deliveredCount: number;
+  failedCount: number;
+  totalCost: number;
+  totalCod: number;
+  codCollected: number;
+  createdAt: string;
+  submittedAt: string | null;
+  assignedAt: string | null;
+  acceptedAt: string | null;
+  startedAt: string | null;
+  completedAt: string | null;
+  cancelledAt: string | null;
+  updatedAt: string;
+};
+export type BatchPage = {
+  items: Batch[];
+  nextCursor: string | null;
+};
+export type StopInput = {
+  id: string;
+  recipientName: string;
+  /** +233 or 0, then 9 digits. Stored with +233. */
+  recipientPhone: string;
+  addressText: string;
+  lat: number;
+  lng: number;
+  codAmount: number;
+  itemDescription?: string | null;
+  instructions?: string | null;
+  isLocationApproximate?: boolean | null;
+};
+export type CreateBatchInput = {
+  pickupLat: number;
+  pickupLng: number;
+  pickupAddressText?: string | null;
+  note?: string | null;
+  stops: StopInput[];
+  id: string;
+};
+export type UpdateBatchInput = {
+  pickupLat: number;
+  pickupLng: number;
+  pickupAddressText?: string | null;
+  note?: string | null;
+  stops: StopInput[];
+  version: number;
+};
+export type SubmitBatchInput = {
+  version: number;
+  expectedTotalCost: number;
+};
+export type CancelBatchInput = {
+  version: number;
+};
+export type Stop = {
+  id: string;
+  batchId: string;
+  sequence: number;
+  recipientName: string;
+  recipientPhone: string;
+  addressText: string;
+  lat: number;
+  lng: number;
+  isLocationApproximate: boolean;
+  zoneId: string;
+  zoneName: string;
+  distanceKm: number;
+  cost: number;
+  codAmount: number;
+  codCollected: number | null;
+  itemDescription: string | null;
+  instructions: string | null;
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  failureReason:
+    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
+  failureNote: string | null;
+  proofPhotoKey: string | null;
+  statusUpdatedAt: string;
+};
+export type StopList = {
+  items: Stop[];
+  batchVersion: number;
+};
+export type StopStatusChange = {
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  changedAt: string;
+};
+export type StopDetail = {
+  id: string;
+  batchId: string;
+  sequence: number;
+  recipientName: string;
+  recipientPhone: string;
+  addressText: string;
+  lat: number;
+  lng: number;
+  isLocationApproximate: boolean;
+  zoneId: string;
+  zoneName: string;
+  distanceKm: number;
+  cost: number;
+  codAmount: number;
+  codCollected: number | null;
+  itemDescription: string | null;
+  instructions: string | null;
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  failureReason:
+    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
+  failureNote: string | null;
+  proofPhotoKey: string | null;
+  statusUpdatedAt: string;
+  batchReference: string;
+  batchStatus: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  batchVersion: number;
+  /** Oldest first. */
+  statusHistory: StopStatusChange[];
+};
+export type Recipient = {
+  recipientName: string;
+  recipientPhone: string;
+  addressText: string;
+  /** Null when a delivery to this location failed as wrong_address. */
+  lat: number | null;
+  /** Null when a delivery to this location failed as wrong_address. */
+  lng: number | null;
+  isLocationApproximate: boolean;
+  instructions: string | null;
+  /** Stops in submitted batches, in any status. */
+  deliveryCount: number;
+  lastUsedAt: string;
+};
+export type RecipientList = {
+  items: Recipient[];
+};
+export type Health = {
+  status: 'ok';
+};

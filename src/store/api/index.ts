@@ -1,0 +1,66 @@
+import { generatedApi, type BatchPage, type ListBatchesApiArg } from './endpoints.generated';
+
+export type * from './endpoints.generated';
+export { toApiError, type ApiError } from './apiError';
+
+export type BatchFilter = Omit<ListBatchesApiArg, 'cursor'>;
+
+/** The generated endpoints, with their cache tags. */
+export const api = generatedApi
+  .enhanceEndpoints({
+    endpoints: {
+      getVendor: { providesTags: ['Vendor'] },
+      saveVendor: {
+        async onQueryStarted(_input, { dispatch, queryFulfilled }) {
+          const response = await queryFulfilled.catch(() => null);
+          if (!response) return;
+          const value = response.data;
+          dispatch(
+            generatedApi.util.upsertQueryEntries([
+              { endpointName: 'getVendor', arg: undefined, value },
+            ]),
+          );
+        },
+      },
+      listCities: { providesTags: ['ServiceArea'] },
+      listZones: { providesTags: ['ServiceArea'] },
+      getTariff: { providesTags: ['ServiceArea'] },
+      listRecipients: { providesTags: ['Recipients'] },
+      listBatches: { providesTags: ['BatchList'] },
+      getBatch: { providesTags: (_batch, _error, { id }) => [{ type: 'Batch', id }] },
+      listStops: { providesTags: (_stops, _error, { id }) => [{ type: 'StopList', id }] },
+      getStop: { providesTags: (_stop, _error, { id }) => [{ type: 'Stop', id }] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listBatchPages: build.infiniteQuery<BatchPage, BatchFilter, string | null>({
+        query: ({ queryArg, pageParam }) => ({
+          url: '/batches',
+          params: { ...queryArg, cursor: pageParam ?? undefined },
+        }),
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: (lastPage) => lastPage.nextCursor,
+        },
+        providesTags: ['BatchList'],
+      }),
+    }),
+  });
+
+export const {
+  useCancelBatchMutation,
+  useGetBatchQuery,
+  useGetStopQuery,
+  useGetTariffQuery,
+  useGetVendorQuery,
+  useListBatchesQuery,
+  useListBatchPagesInfiniteQuery,
+  useListCitiesQuery,
+  useListRecipientsQuery,
+  useListStopsQuery,
+  useListZonesQuery,
+  useSaveVendorMutation,
+  useSignInMutation,
+  useSignUpMutation,
+} = api;

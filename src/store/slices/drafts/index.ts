@@ -1,0 +1,12 @@
+export {
+  calculateTotalCod,
+  calculateTotalCost,
+  getStopFields,
+  hasUnsyncedContent,
+  isBlankDraft,
+  type NewDraft,
+} from './draft';
+export { draftActions } from './draftsSlice';
+export type * from './importRow';
+export * from './selectors';
+export * from './types';
