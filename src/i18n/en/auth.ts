@@ -1,1 +1,52 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Every order,\none batch.',
+  taglineDetail: 'Add stops, see the price, send a hero.',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  passwordHint: 'At least {{min}} characters.',
+  passwordRequired: 'Enter your password.',
+  signIn: {
+    title: 'Sign in',
+    action: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    switchPrompt: 'New to Soma?',
+    switchAction: 'Create an account',
+    sessionExpired: 'You were signed out. Sign in again to get back to your batches and drafts.',
+  },
+  signUp: {
+    title: 'Create your account',
+    action: 'Create account',
+    switchPrompt: 'Already on Soma?',
+    switchAction: 'Sign in',
+    privacyPolicy: 'How Soma uses your data',
+  },
+  reset: {
+    step: 'Step {{number}} of 3',
+    request: {
+      title: 'Forgot password',
+      message: 'Enter the email you signed up with, and we’ll send you a code.',
+      action: 'Send code',
+    },
+    code: {
+      title: 'Check your email',
+      message:
+        'If {{email}} has a Soma account, we’ve sent it a code. The code works for 15 minutes. Look in your spam folder too.',
+      label: 'Code',
+      hint: '{{length}} digits.',
+      invalid: 'Enter the {{length}} digits from the email.',
+      refused: 'That code is wrong or has expired. Check it, or send a new one.',
+      action: 'Continue',
+      resend: 'Send a new code',
+      resendCountdown: 'Send a new code in {{seconds}} s',
+      resent: 'We’ve sent a new code.',
+    },
+    password: {
+      title: 'Choose a password',
+      message: 'Saving it signs you out on every other phone.',
+      label: 'New password',
+      action: 'Save password',
+      saved: 'Your password has been changed.',
+    },
+  },
+} as const;

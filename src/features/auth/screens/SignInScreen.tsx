@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, FormTextField, Notice } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { useFieldRules } from '@/hooks/useFieldRules';
+import { useSignInMutation } from '@/store/api';
+import { useAppSelector } from '@/store/hooks';
+import { selectSessionEndReason } from '@/store/slices/sessionSlice';
+
+import { AuthFrame } from '../components/AuthFrame';
+import { AuthSwitch } from '../components/AuthSwitch';
+import { useCredentialsForm } from '../hooks/useCredentialsForm';
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../inputProps';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const router = useRouter();
+  const rules = useFieldRules();
+  const hasSessionExpired = useAppSelector(selectSessionEndReason) === 'expired';
+  const [signIn] = useSignInMutation();
+  const { form, submitForm } = useCredentialsForm((signInInput) =>
+    signIn({ signInInput }).unwrap(),
+  );
+  const { errors, isSubmitting } = form.formState;
+
+  return (
+    <AuthFrame title={t('signIn.title')}>
+      {hasSessionExpired && <Notice tone="info" message={t('signIn.sessionExpired')} />}
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        rules={rules.email}
+        label={t('email')}
+        placeholder={t('emailPlaceholder')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...CURRENT_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="password"
+        rules={{ required: t('passwordRequired') }}
+        label={t('password')}
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        variant="link"
+        label={t('signIn.forgotPassword')}
+        style={styles.forgotPassword}
+        onPress={() =>
+          router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
+        }
+      />
+      {errors.root && <Notice tone="danger" message={errors.root.message} />}
+      <Button label={t('signIn.action')} loading={isSubmitting} onPress={submitForm} />
+      <AuthSwitch
+        prompt={t('signIn.switchPrompt')}
+        actionLabel={t('signIn.switchAction')}
+        onPress={() => router.push('/sign-up')}
+      />
+    </AuthFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+});
