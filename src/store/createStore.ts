@@ -20,7 +20,7 @@ function createStorageListener({ persistor }: ThunkDependencies): Middleware {
   });
   listener.startListening({
     actionCreator: setAppearance,
-    effect: (_action, { getState }) => persistor.savePreferences(getState().preferences),
+    effect: (_action, listenerApi) => persistor.savePreferences(listenerApi.getState().preferences),
   });
   listener.startListening({
     actionCreator: endSession,
