@@ -21,6 +21,7 @@ export { Metric } from './Metric';
 export { useModalPresentation, waitForModalDismissal } from './modalPresentation';
 export { ModalSheet } from './ModalSheet';
 export { Notice } from './Notice';
+export { Photo } from './Photo';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
