@@ -3,6 +3,8 @@ import pg from 'pg';
 /** SQLSTATE classes: connection, transaction rollback, resources, operator intervention. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
 
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
+
 const NETWORK_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
 
 /** pg gives its own connection errors no code. */
@@ -17,4 +19,8 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}
+
+export function isMissingTableError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE;
 }
