@@ -17,6 +17,7 @@ import {
 import { getZoneStyle } from '@/services/native/map/zoneStyle';
 
 import { BaseLayer } from './BaseLayer';
+import { LabelLayer } from './LabelLayer';
 import { createPathData, projectPoint, type Viewport } from './viewport';
 
 interface PositionedGlyphProps {
@@ -60,6 +61,7 @@ export function MapScene(props: MapViewProps & { viewport: Viewport }): ReactEle
             />
           );
         })}
+        {props.isInteractive && <LabelLayer viewport={viewport} />}
         {routes?.map((route) => (
           <Path
             key={route.id}

@@ -19,11 +19,9 @@ export const locations = {
     distance: 'From pickup',
     cost: 'Delivery cost',
     confirm: 'Confirm',
-    approximate: 'This is the centre of the area. Move the pin if you know the exact spot.',
+    approximate: 'Approximate pin. Move it if you know the exact spot.',
     digitalAddress: '{{code}} goes in the address',
-    removeDigitalAddress: 'Remove {{code}}',
     loadFailed: 'The delivery zones didn’t load',
-    cityUnavailable: 'Soma isn’t delivering in this city right now.',
   },
   outside: {
     title: 'Outside the service area',
