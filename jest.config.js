@@ -39,6 +39,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     setupFiles: ['<rootDir>/test/setup/sharedModules.ts', '<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.ts'],
   };
 }
 
