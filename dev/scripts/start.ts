@@ -5,8 +5,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-const DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/soma_dev';
 const API_PORT = process.env.API_PORT ?? '4000';
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
@@ -20,7 +18,7 @@ const COMMANDS: ConcurrentlyCommandInput[] = [
     name: 'api',
     command: 'tsx dev/server/main.ts',
     // Every interface, so that a phone on the same network can connect.
-    env: { DATABASE_URL, PORT: API_PORT, HOST: process.env.HOST ?? '0.0.0.0' },
+    env: { PORT: API_PORT, HOST: process.env.HOST ?? '0.0.0.0' },
   },
   {
     name: 'phone',

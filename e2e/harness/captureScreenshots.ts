@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+
+/** The last one is the default viewport, so a scene continues as it started. */
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+
+/** A resize takes several frames: the resize observer, onLayout, and the render that follows it. */
+const LAYOUT_FRAME_COUNT = 6;
+
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    await document.fonts.ready;
+    for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
+}
+
+/** Writes `PATH_PREFIX.SCHEME.WIDTH.png` for each colour scheme and viewport. */
+export async function captureScreenshots(page: Page, pathPrefix: string): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitForLayout(page);
+      await page.screenshot({
+        path: `${pathPrefix}.${colorScheme}.${viewport.width}.png`,
+        animations: 'disabled',
+      });
+    }
+  }
+}
