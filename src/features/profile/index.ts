@@ -1,0 +1,6 @@
+export { AboutScreen } from './screens/AboutScreen';
+export { AppearanceScreen } from './screens/AppearanceScreen';
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen';
