@@ -32,6 +32,13 @@ const sharedOptions = {
   },
 };
 
+const nodeOptions = {
+  ...sharedOptions,
+  testEnvironment: 'node',
+  globals: { __DEV__: true },
+  setupFiles: ['<rootDir>/test/setup/sharedModules.ts'],
+};
+
 function createPlatformProject(platform) {
   return {
     ...sharedOptions,
@@ -48,13 +55,13 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: process.env.CI ? '100%' : '50%',
   projects: [
+    { ...nodeOptions, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/test/sync/**'] },
     {
-      ...sharedOptions,
-      displayName: 'unit',
-      testEnvironment: 'node',
-      testMatch: ['**/*.test.ts'],
-      globals: { __DEV__: true },
-      setupFiles: ['<rootDir>/test/setup/sharedModules.ts'],
+      ...nodeOptions,
+      displayName: 'sync',
+      testMatch: ['**/test/sync/*.test.ts'],
+      globalSetup: '<rootDir>/test/sync/support/startServer.ts',
+      globalTeardown: '<rootDir>/test/sync/support/stopServer.ts',
     },
     createPlatformProject('android'),
     createPlatformProject('ios'),

@@ -19,8 +19,8 @@ export function toApiError(error: unknown): ApiError {
 }
 
 /** True when the request may have been applied, or may succeed unchanged later. */
-export function isTransientError({ status, problem }: ApiError): boolean {
-  // A response that is not a problem document came from a proxy or a captive portal.
-  if (status === null || problem === null) return true;
+export function isTransientError({ status, code }: ApiError): boolean {
+  // An `unknown` response is not a problem document, so it came from a proxy.
+  if (status === null || code === 'unknown') return true;
   return status >= 500 || status === 401 || status === 408 || status === 429;
 }

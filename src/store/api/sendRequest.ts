@@ -32,7 +32,9 @@ function isProblem(body: unknown): body is Problem {
 
 function createResponseError({ status, data }: AxiosResponse<unknown>): ApiError {
   const problem = isProblem(data) ? data : null;
-  return { status, code: problem?.code ?? 'unknown', problem };
+  // A proxy with a lower body limit than the server's answers 413 with a page of its own.
+  const defaultCode = status === 413 ? 'payload_too_large' : 'unknown';
+  return { status, code: problem?.code ?? defaultCode, problem };
 }
 
 /**

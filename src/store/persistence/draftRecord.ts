@@ -46,6 +46,10 @@ export interface DecodedDraft {
   isDamaged: boolean;
 }
 
+export function isDraftRecord(value: Partial<DraftRecord>): value is DraftRecord {
+  return Array.isArray(value.content?.stopChunkIds) && Array.isArray(value.importRowChunkIds);
+}
+
 /**
  * When a chunk is missing, the readable stops become a new batch, so that an incomplete list
  * never overwrites the complete one on the server.

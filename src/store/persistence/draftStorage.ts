@@ -4,7 +4,7 @@ import { createId } from '@/utils/createId';
 import { isBlankDraft } from '../slices/drafts/draft';
 import type { Draft, DraftNotice, DraftsState, StopForms } from '../slices/drafts/types';
 import type { Chunk } from './chunks';
-import { decodeDraft, encodeDraft, type DraftRecord } from './draftRecord';
+import { decodeDraft, encodeDraft, isDraftRecord, type DraftRecord } from './draftRecord';
 import { getVendorKeyPrefix, listKeys, parseEntry, removeKeys, serializeEntry } from './entries';
 
 export interface DraftStorage {
@@ -30,6 +30,11 @@ const FORMS_PREFIX = 'forms:';
 const CHUNK_PREFIX = 'chunk:';
 const NOTICES_NAME = 'notices';
 
+function hasExpectedShape(name: string, value: object): boolean {
+  if (name.startsWith(RECORD_PREFIX)) return isDraftRecord(value);
+  return name.startsWith(FORMS_PREFIX) || Array.isArray(value);
+}
+
 /**
  * Stores one vendor's drafts. A save writes new chunks, then the entries that name them, and only
  * then removes what is obsolete, so that the app can be killed at any step.
@@ -50,7 +55,7 @@ export function createDraftStorage(storage: KeyValueStorage, vendorId: string): 
       const name = key.slice(keyPrefix.length);
       try {
         const value = parseEntry<object>(await storage.getItem(key));
-        if (value) loaded.valuesByName.set(name, value);
+        if (value && hasExpectedShape(name, value)) loaded.valuesByName.set(name, value);
         else loaded.damagedNames.push(name);
       } catch {
         loaded.hasReadError = true;
