@@ -2,6 +2,7 @@ import type { Point } from '@domain/geo';
 import { TEXT_LIMITS } from '@domain/text';
 
 import { formatPlaceAddress, type Place } from './search';
+import { splitWords } from './search/normalization';
 import { isAreaOrStreet } from './search/prominence';
 
 export interface PinLabels {
@@ -55,9 +56,15 @@ export function selectRecentAddress(address: RecentAddress): PinSelection {
   };
 }
 
-/** Adds `digitalAddress` unless `addressText` has it already. */
+function joinWords(text: string): string {
+  return splitWords(text).join('');
+}
+
+/** Adds `digitalAddress` unless `addressText` has it already, in any spelling. */
 function appendDigitalAddress(addressText: string, digitalAddress: string | null): string {
-  if (!digitalAddress || addressText.toUpperCase().includes(digitalAddress)) return addressText;
+  if (!digitalAddress || joinWords(addressText).includes(joinWords(digitalAddress))) {
+    return addressText;
+  }
   return `${addressText.trim()}, ${digitalAddress}`;
 }
 
