@@ -1,7 +1,7 @@
 export { LocationPicker } from './components/LocationPicker';
 export { usePlaceIndex } from './hooks/usePlaceIndex';
 export { findLocationInText, parseLocationText, type ParsedLocation } from './parsing';
-export { mergeAddressText, type PickedLocation } from './pinSelection';
+export { isApproximatePlace, mergeAddressText, type PickedLocation } from './pinSelection';
 export {
   createPlaceIndex,
   findNearestPlace,

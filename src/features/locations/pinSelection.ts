@@ -42,9 +42,13 @@ export function selectPoint({ lat, lng }: Point, isApproximate = false): PinSele
   return { point, labels: null, isApproximate };
 }
 
+export function isApproximatePlace(place: Place): boolean {
+  return isAreaOrStreet(place) || place.isBundled === true;
+}
+
 export function selectPlace(place: Place): PinSelection {
   return {
-    ...selectPoint(place, isAreaOrStreet(place) || place.isBundled === true),
+    ...selectPoint(place, isApproximatePlace(place)),
     labels: { title: place.name, addressText: formatPlaceAddress(place) },
   };
 }
