@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScrollView, Header, Screen } from '@/components/layout';
 import { ConfirmSheet, ErrorView, Notice } from '@/components/ui';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
@@ -14,7 +15,6 @@ import { ApprovalNotice } from '../components/ApprovalNotice';
 import { ProfileFields } from '../components/ProfileFields';
 import { ProfileFormSkeleton } from '../components/ProfileSkeletons';
 import { SaveProfileBar } from '../components/SaveProfileBar';
-import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useSaveProfile } from '../hooks/useSaveProfile';
 import {
   revokesApproval,
