@@ -1,7 +1,7 @@
 import type { Point } from '@domain/geo';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { projectPoint, type Pixel, type Viewport } from '../../dev/stand-ins/map/viewport.ts';
+import type { Pixel, Viewport } from '../../dev/stand-ins/map/viewport.ts';
 
 /** About 1 m per pixel. */
 const DEFAULT_PIXELS_PER_DEGREE = 100_000;
@@ -30,7 +30,11 @@ async function readViewport(page: Page): Promise<Viewport> {
 export async function getMapPixel(page: Page, point: Point): Promise<Pixel> {
   const surface = getPicker(page).getByTestId('map-surface');
   await expect.poll(async () => (await surface.boundingBox())?.y).toBe(0);
-  return projectPoint(await readViewport(page), point);
+  const { center, pixelsPerDegree, width, height } = await readViewport(page);
+  return {
+    x: width / 2 + (point.lng - center.lng) * pixelsPerDegree,
+    y: height / 2 - (point.lat - center.lat) * pixelsPerDegree,
+  };
 }
 
 async function turnWheel(page: Page, pixel: Pixel, deltaY: number): Promise<void> {
