@@ -65,7 +65,6 @@ export const ACCRA_NEIGHBOURHOODS: PlaceTable = {
     ['Kpone', 5.69, 0.057],
     ['Kwashieman', 5.595, -0.268],
     ['La', 5.562, -0.16],
-    ['Labadi', 5.563, -0.153],
     ['Labone', 5.567, -0.17],
     ['Lakeside Estate', 5.703, -0.122],
     ['Lapaz', 5.607, -0.25],

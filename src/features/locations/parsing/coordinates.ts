@@ -10,6 +10,7 @@ const MINUS = '[-−–]';
 const DEGREE_MARK = '[°º˚]';
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 const NUMBER_START = String.raw`(?<![\w.])`;
+const NUMBER_END = String.raw`(?!\w|\.\d)`;
 const SEPARATOR = String.raw`(?:\s{0,3}[,;/|]\s{0,3}|\s{1,3})`;
 const LAT_LABEL = String.raw`lat(?:itude)?"?\s{0,3}[:=]?\s{0,3}`;
 const LNG_LABEL = String.raw`"?(?:lng|lon|long|longitude)"?\s{0,3}[:=]?\s{0,3}`;
@@ -19,33 +20,30 @@ const ANGLE =
   String.raw`${NUMBER}(?:\s?${DEGREE_MARK}` +
   String.raw`(?:\s?${NUMBER}\s?['′’](?:\s?${NUMBER}\s?(?:["″”]|['′’]{2})?)?)?)?`;
 const SIGNED_ANGLE = String.raw`(?:(?:${MINUS}|\+) ?)?${ANGLE}`;
-const COMMA_DECIMAL = String.raw`${MINUS}?\d{1,3},\d{3,}`;
+const TIGHTLY_SIGNED_ANGLE = String.raw`(?:${MINUS}|\+)?${ANGLE}`;
+const SPACED_ANGLE = String.raw`\d{1,3} \d{1,2} ${NUMBER}`;
 
-interface PairFormat {
-  pattern: RegExp;
-  /** True when a label or a hemisphere fixes which number is the latitude. */
-  hasExplicitAxes: boolean;
-}
-
-function createPairFormat(source: string, hasExplicitAxes: boolean): PairFormat {
-  return { pattern: new RegExp(String.raw`${NUMBER_START}${source}(?!\w)`, 'gi'), hasExplicitAxes };
-}
-
-const PAIR_FORMATS = [
+/** Pairs in which a hemisphere or a label says which angle is the latitude. */
+const EXPLICIT_PAIR_SOURCES = [
+  `(${SPACED_ANGLE} ?[NS])${SEPARATOR}(${SPACED_ANGLE} ?[EW])`,
   `(${ANGLE} ?[NS])${SEPARATOR}?(${ANGLE} ?[EW])`,
   `(${ANGLE} ?[EW])${SEPARATOR}?(${ANGLE} ?[NS])`,
   `([NS] ?${ANGLE})${SEPARATOR}([EW] ?${ANGLE})`,
   `(${LAT_LABEL}${SIGNED_ANGLE})${SEPARATOR}(${LNG_LABEL}${SIGNED_ANGLE})`,
   `(${LNG_LABEL}${SIGNED_ANGLE})${SEPARATOR}(${LAT_LABEL}${SIGNED_ANGLE})`,
-]
-  .map((source) => createPairFormat(source, true))
-  .concat(
-    [
-      // A sign followed by a space is excluded here, because " - " also separates fields.
-      `((?:${MINUS}|\\+)?${ANGLE})(?:${SEPARATOR}|(?=${MINUS}))((?:${MINUS}|\\+)?${ANGLE})`,
-      `(${COMMA_DECIMAL})${SEPARATOR}(${COMMA_DECIMAL})`,
-    ].map((source) => createPairFormat(source, false)),
-  );
+];
+const BARE_PAIR_SOURCES = [
+  // A space may follow a minus sign only after a comma, because " - " also separates fields.
+  `(${TIGHTLY_SIGNED_ANGLE}) ?, ?(${SIGNED_ANGLE})`,
+  `(${TIGHTLY_SIGNED_ANGLE})(?:${SEPARATOR}|(?=${MINUS}))(${TIGHTLY_SIGNED_ANGLE})`,
+  // Decimal commas. The fourth decimal tells the latitude from an amount such as 5,000.
+  String.raw`(${MINUS}?\d{1,2},\d{4,})${SEPARATOR}(${MINUS}?\d{1,3},\d{3,})`,
+];
+
+const PAIR_FORMATS = [...EXPLICIT_PAIR_SOURCES, ...BARE_PAIR_SOURCES].map((source) => ({
+  pattern: new RegExp(`${NUMBER_START}${source}${NUMBER_END}`, 'gi'),
+  hasExplicitAxes: EXPLICIT_PAIR_SOURCES.includes(source),
+}));
 
 /** Three decimals or more, or minutes: amounts such as "5.50, 1.00" have neither. */
 const PRECISE_ANGLE = new RegExp(String.raw`[.,]\d{3}|${DEGREE_MARK}\s?\d`);

@@ -18,8 +18,16 @@ const MAP_HOSTS = [
   String.raw`plus\.codes`,
 ].join('|');
 
+/** A comma or semicolon is part of a link only before a coordinate, a zoom level or a parameter. */
+const LINK_PART = [
+  String.raw`[^\s<>|,;]`,
+  String.raw`,(?=[+%]|-?\d\.\d|-?\d+\.\d{3}|[\d.]+[a-z]\b|0\b)`,
+  String.raw`,(?<=[=@:]\d{1,2}\.\d{1,15},) (?=-?\d\.\d)`,
+  ';(?=[a-z]+=)',
+].join('|');
+
 const LINK = new RegExp(
-  String.raw`(?<![\w.])(?:https?://|geo:(?=[-\d])|(?:www\.)?(?:${MAP_HOSTS})(?=[/?]))[^\s<>]+`,
+  String.raw`(?<![\w.])(?:https?://|geo:(?=[-\d])|(?:www\.)?(?:${MAP_HOSTS})(?=[/?]))(?:${LINK_PART})+`,
   'gi',
 );
 const MAP_LINK = new RegExp(

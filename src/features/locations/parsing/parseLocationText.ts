@@ -7,7 +7,7 @@ import type { LocationSpan, ParsedLocation } from './types';
 
 /** A region letter and a district character, an area number, and a 4-digit address. */
 const DIGITAL_ADDRESS_FORMATS = [
-  /(?<![\w-])([A-Z][A-Z\d]{1,2}) ?[-–] ?(\d{3,5}) ?[-–] ?(\d{4})(?![\w-])/i,
+  /(?<![\w-])([A-Z][A-Z\d]) ?[-–] ?(\d{3,5}) ?[-–] ?(\d{4})(?![\w-])/i,
   // Without dashes the shape is weaker evidence, so the first letter must be a region's.
   /(?<![\w-])(?!gh|at|no|to)([ABCEGNOSTUVWX][A-Z])[ -]?([0-9]{3,4})[ -]?(\d{4})(?![\w-]| \d{3})/i,
 ];

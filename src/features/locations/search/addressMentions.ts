@@ -3,7 +3,13 @@ import type { Point } from '@domain/geo';
 import { isDistinctiveWord, isNumeric, tokenizeText } from './normalization';
 import { isNeighbourhood } from './prominence';
 import type { PlaceEntry, PlaceIndex } from './types';
-import { CONNECTOR_WORDS, isCommonWord, QUALIFIER_WORDS, ROAD_WORDS } from './vocabulary';
+import {
+  CONNECTOR_WORDS,
+  isCategoryWord,
+  isCommonWord,
+  QUALIFIER_WORDS,
+  ROAD_WORDS,
+} from './vocabulary';
 
 export interface CityExtent extends Point {
   radiusKm: number;
@@ -142,11 +148,12 @@ function isWholeName(mention: Mention, address: AddressWord[], phrases: Phrase[]
   const isDelimiter = (word: string): boolean =>
     word.length <= 1 || isNumeric(word) || CONNECTOR_WORDS.has(word);
   // "Accra Mall main gate" is at the mall, but "Grace Clinic" is not at a shop named "Grace".
-  const isSuffixAllowed = mention.words.length > 1 || mention.entries.some((e) => e.isWellKnown);
-  return (
-    isDelimiter(previousWord) &&
-    (isDelimiter(nextWord) || (isSuffixAllowed && isCommonWord(nextWord)))
+  const isDescription = mention.entries.some(({ place, isWellKnown }) =>
+    isWellKnown || mention.words.length > 1
+      ? isCommonWord(nextWord)
+      : isCategoryWord(nextWord, place.category),
   );
+  return isDelimiter(previousWord) && (isDelimiter(nextWord) || isDescription);
 }
 
 /** Finds the cities and known places that `addressText` names. Longer names take precedence. */

@@ -50,6 +50,7 @@ const ALIASES_BY_NAME: Record<string, string[]> = {
   'Kwame Nkrumah Memorial Park': ['Nkrumah Mausoleum'],
   'Kwame Nkrumah University of Science and Technology': ['KNUST', 'Tech'],
   Kwashieman: ['Kwasiman'],
+  La: ['Labadi'],
   'Lakeside Estate': ['Lakeside'],
   Lapaz: ['Abeka Lapaz'],
   'Legon Botanical Gardens': ['University of Ghana Botanical Gardens'],

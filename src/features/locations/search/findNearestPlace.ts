@@ -1,6 +1,6 @@
 import { calculateHaversineKm, type Point } from '@domain/geo';
 
-import { createNameKey } from './normalization';
+import { tokenizeText } from './normalization';
 import { isNeighbourhood } from './prominence';
 import type { Place, PlaceIndex } from './types';
 
@@ -29,6 +29,7 @@ export function findNearestPlace(index: PlaceIndex, point: Point): NearestPlace 
 export function formatPlaceAddress(place: Place): string {
   // A neighbourhood's area is an administrative district, which addresses do not use.
   if (!place.area || isNeighbourhood(place)) return place.name;
-  const isAreaInName = createNameKey(place.name).includes(createNameKey(place.area));
+  const nameWords = tokenizeText(place.name);
+  const isAreaInName = tokenizeText(place.area).every((word) => nameWords.includes(word));
   return isAreaInName ? place.name : `${place.name}, ${place.area}`;
 }

@@ -1,6 +1,7 @@
 import { calculateHaversineKm } from '@domain/geo';
 
 import { findMentions, type CityExtent, type Mention } from './addressMentions';
+import { tokenizeText } from './normalization';
 import { isAreaOrStreet, isMajorPlace, isNeighbourhood, sortByProminence } from './prominence';
 import type { AddressMatch, Place, PlaceEntry, PlaceIndex } from './types';
 
@@ -72,10 +73,10 @@ function resolveWithoutNeighbourhood(
   landmarks: readonly Mention[],
   hasUnknownWords: boolean,
 ): Resolution | null {
-  const isIdentifiable = ({ entries, words }: Mention): boolean => {
+  const isIdentifiable = ({ entries }: Mention): boolean => {
     if (entries.some((entry) => entry.isWellKnown)) return true;
     // A one-word name is too easily an ordinary word.
-    if (words.length === 1) return false;
+    if (entries.some(({ place }) => tokenizeText(place.name).length === 1)) return false;
     // An unknown word may be a neighbourhood that has its own shop or street of this name.
     return !hasUnknownWords || entries.some(isMajorPlace);
   };

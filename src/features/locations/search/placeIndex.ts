@@ -64,7 +64,8 @@ function findDuplicate(
 
 function addPlace(index: PlaceIndex, place: Place): void {
   const words = tokenizeText(place.name);
-  const aliases = getAliases(words.join(''));
+  // A hotel or a bus stop named "La" does not share the neighbourhood's aliases.
+  const aliases = words.length > 1 || isNeighbourhood(place) ? getAliases(words.join('')) : [];
   const duplicate = place.isBundled && findDuplicate(index, place, [place.name, ...aliases]);
   const entry = duplicate || { place, keys: [], isWellKnown: aliases.length > 0 };
 

@@ -80,3 +80,14 @@ const GENERIC_WORDS = createWordSet(`
 export function isCommonWord(word: string): boolean {
   return GENERIC_WORDS.has(word) || CONNECTOR_WORDS.has(word) || ROAD_WORDS.has(word);
 }
+
+const SYNONYMS_BY_CATEGORY = new Map([
+  ['bus_stop', createWordSet('bus junction station')],
+  ['fuel', createWordSet('filling petrol station')],
+  ['supermarket', createWordSet('shop store')],
+]);
+
+/** Returns true when `word` says what kind of place `category` is, as in "Shell filling station". */
+export function isCategoryWord(word: string, category: string): boolean {
+  return word === category || (SYNONYMS_BY_CATEGORY.get(category)?.has(word) ?? false);
+}

@@ -1,0 +1,81 @@
+import type { PlanarPoint } from './planarGeometry';
+
+export interface PathNode extends PlanarPoint {
+  /** The node's current index in the path. */
+  position: number;
+  /** The nearest other nodes, nearest first. */
+  neighbors: Neighbor[];
+  /** True while the node waits in the local search's queue. */
+  isQueued: boolean;
+}
+
+export interface Neighbor {
+  node: PathNode;
+  distance: number;
+}
+
+/** An undefined node is the position after the path's end, which costs nothing to reach. */
+export function calculateDistance(from: PathNode | undefined, to: PathNode | undefined): number {
+  if (!from || !to) return 0;
+  const xOffset = from.x - to.x;
+  const yOffset = from.y - to.y;
+  return Math.sqrt(xOffset * xOffset + yOffset * yOffset);
+}
+
+/** A path with a fixed first node and a free end. Every edit is a reversal, and can be undone. */
+export class OpenPath<Node extends PathNode = PathNode> {
+  readonly nodes: Node[];
+  length = 0;
+  private uncommittedReversals: [first: number, last: number][] = [];
+
+  constructor(nodes: Node[]) {
+    this.nodes = nodes;
+    nodes.forEach((node, position) => {
+      node.position = position;
+      this.length += calculateDistance(node, nodes[position + 1]);
+    });
+  }
+
+  /** Reverses the nodes from `first` to `last`, inclusive. `first` must be at least 1. */
+  reverse(first: number, last: number): void {
+    if (first >= last) return;
+    this.applyReversal(first, last);
+    this.uncommittedReversals.push([first, last]);
+  }
+
+  /** Exchanges the adjacent segments [first, middle) and [middle, last]. */
+  swapSegments(first: number, middle: number, last: number): void {
+    this.reverse(first, middle - 1);
+    this.reverse(middle, last);
+    this.reverse(first, last);
+  }
+
+  commit(): void {
+    this.uncommittedReversals = [];
+  }
+
+  /** Undoes every edit since the last commit. */
+  rollBack(): void {
+    for (const [first, last] of this.uncommittedReversals.reverse())
+      this.applyReversal(first, last);
+    this.commit();
+  }
+
+  private applyReversal(first: number, last: number): void {
+    const { nodes } = this;
+    this.length +=
+      calculateDistance(nodes[first - 1], nodes[last]) +
+      calculateDistance(nodes[first], nodes[last + 1]) -
+      calculateDistance(nodes[first - 1], nodes[first]) -
+      calculateDistance(nodes[last], nodes[last + 1]);
+
+    for (let left = first, right = last; left < right; left++, right--) {
+      const leftNode = nodes[left] as Node;
+      const rightNode = nodes[right] as Node;
+      nodes[left] = rightNode;
+      nodes[right] = leftNode;
+      rightNode.position = left;
+      leftNode.position = right;
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export { calculatePathDistanceKm } from './calculatePathDistanceKm';
+export { optimizeStopOrder } from './optimizeStopOrder';
+export { splitStopsByArea } from './splitStopsByArea';

@@ -1,0 +1,115 @@
+import { calculateDistance, type OpenPath, type PathNode } from './OpenPath';
+
+/** About 0.1 mm. Smaller gains are rounding error, and accepting them could loop forever. */
+export const MIN_GAIN = 1e-9;
+const MAX_MOVED_NODE_COUNT = 3;
+
+/** 1 looks towards the end of the path, and -1 towards its start. */
+type Direction = 1 | -1;
+const DIRECTIONS: readonly Direction[] = [1, -1];
+
+/** The nodes at the edges that a move changed, or null when no move shortens the path. */
+type ChangedNodes = (PathNode | undefined)[] | null;
+
+/** 2-opt: replaces an edge of `node` with an edge to a nearer neighbor, by one reversal. */
+function applyTwoOptMove(path: OpenPath, node: PathNode, direction: Direction): ChangedNodes {
+  const adjacent = path.nodes[node.position + direction];
+  const removedDistance = calculateDistance(node, adjacent);
+
+  for (const { node: neighbor, distance } of node.neighbors) {
+    if (distance >= removedDistance) break;
+    if (neighbor.position + direction < 0) continue;
+    const neighborAdjacent = path.nodes[neighbor.position + direction];
+    const gain =
+      removedDistance +
+      calculateDistance(neighbor, neighborAdjacent) -
+      distance -
+      calculateDistance(adjacent, neighborAdjacent);
+    if (gain <= MIN_GAIN) continue;
+
+    const low = Math.min(node.position, neighbor.position);
+    const high = Math.max(node.position, neighbor.position);
+    if (direction === 1) path.reverse(low + 1, high);
+    else path.reverse(low, high - 1);
+    return [node, adjacent, neighbor, neighborAdjacent];
+  }
+  return null;
+}
+
+/** Moves the segment from `head` to `tail` beside `neighbor`, with `head` adjacent to it. */
+function moveSegment(
+  path: OpenPath,
+  [head, tail]: [PathNode, PathNode],
+  neighbor: PathNode,
+  side: Direction,
+): void {
+  const first = Math.min(head.position, tail.position);
+  const last = Math.max(head.position, tail.position);
+  const gapEnd = side === 1 ? neighbor.position + 1 : neighbor.position;
+  if (gapEnd > last) path.swapSegments(first, last + 1, gapEnd - 1);
+  else path.swapSegments(gapEnd, first, last);
+
+  if (head.position !== neighbor.position + side) {
+    path.reverse(Math.min(head.position, tail.position), Math.max(head.position, tail.position));
+  }
+}
+
+/** Or-opt: moves a short segment that starts at `head` to beside one of `head`'s neighbors. */
+function applyOrOptMove(path: OpenPath, head: PathNode, direction: Direction): ChangedNodes {
+  const { nodes } = path;
+  if (head.position === 0) return null;
+  const beforeHead = nodes[head.position - direction];
+  const headDistance = calculateDistance(beforeHead, head);
+
+  for (let offset = 0; offset < MAX_MOVED_NODE_COUNT; offset++) {
+    const tail = nodes[head.position + offset * direction];
+    if (!tail || tail.position === 0) break;
+    const afterTail = nodes[tail.position + direction];
+    const removalGain =
+      headDistance + calculateDistance(tail, afterTail) - calculateDistance(beforeHead, afterTail);
+    const first = direction === 1 ? head.position : tail.position;
+    const last = first + offset;
+
+    for (const { node: neighbor, distance } of head.neighbors) {
+      if (distance >= removalGain) break;
+      if (neighbor.position >= first && neighbor.position <= last) continue;
+
+      for (const side of DIRECTIONS) {
+        const otherPosition = neighbor.position + side;
+        if (otherPosition < 0 || (otherPosition >= first && otherPosition <= last)) continue;
+        const other = nodes[otherPosition];
+        const insertionCost =
+          distance + calculateDistance(tail, other) - calculateDistance(neighbor, other);
+        if (removalGain - insertionCost <= MIN_GAIN) continue;
+
+        moveSegment(path, [head, tail], neighbor, side);
+        return [beforeHead, head, tail, afterTail, neighbor, other];
+      }
+    }
+  }
+  return null;
+}
+
+/** Applies shortening moves around `startNodes`, and around each change, until none is left. */
+export function runLocalSearch(
+  path: OpenPath,
+  startNodes: readonly (PathNode | undefined)[],
+): void {
+  const queue: PathNode[] = [];
+  const enqueueNode = (node: PathNode | undefined): void => {
+    if (!node || node.isQueued) return;
+    node.isQueued = true;
+    queue.push(node);
+  };
+
+  startNodes.forEach(enqueueNode);
+  for (let node = queue.pop(); node; node = queue.pop()) {
+    node.isQueued = false;
+    const changedNodes =
+      applyTwoOptMove(path, node, 1) ??
+      applyTwoOptMove(path, node, -1) ??
+      applyOrOptMove(path, node, 1) ??
+      applyOrOptMove(path, node, -1);
+    changedNodes?.forEach(enqueueNode);
+  }
+}
