@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { createApp } from '../../server/src/app.ts';
 import { readConfig } from '../../server/src/config.ts';
 import { ensureDatabase, LOCAL_DATABASE_URL } from '../../server/src/db/databases.ts';
@@ -9,13 +10,19 @@ import {
   waitForShutdownSignal,
 } from '../../server/src/http/server.ts';
 import { createLogger } from '../../server/src/logger.ts';
+import { createFileMediaStore } from '../../server/src/media/media-store.ts';
+import { startRealtimeServer } from '../../server/src/realtime/server.ts';
 import { systemClock } from '../../server/src/time/clock.ts';
 import { formatConnectionHelp } from './connection-help.ts';
 import { addCors } from './cors.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
 import { seedEmptyDatabase } from './seed.ts';
 
-const config = readConfig({ DATABASE_URL: LOCAL_DATABASE_URL, ...process.env });
+const config = readConfig({
+  DATABASE_URL: LOCAL_DATABASE_URL,
+  MEDIA_DIRECTORY: fileURLToPath(new URL('media', import.meta.url)),
+  ...process.env,
+});
 
 try {
   await ensureDatabase(config.databaseUrl);
@@ -27,13 +34,16 @@ await runMigrations(config.databaseUrl);
 
 const logger = createLogger(config.logLevel);
 const pool = createPool(config.databaseUrl, logger);
-const dependencies = { pool, clock: systemClock, logger };
+const mediaStore = createFileMediaStore(config.mediaDirectory);
+const dependencies = { pool, clock: systemClock, logger, mediaStore };
 await seedEmptyDatabase(dependencies);
 
 const server = await startHttpServer(addCors(createApp(dependencies, config)), config);
+const realtimeServer = await startRealtimeServer(server, dependencies, config);
 const sampleEmails = SAMPLE_VENDORS.map(({ email }) => email).join(', ');
 console.log(`Sample logins (password ${SAMPLE_PASSWORD}): ${sampleEmails}`);
 
 await waitForShutdownSignal();
+await realtimeServer.stop();
 await stopHttpServer(server);
 await pool.end();

@@ -10,6 +10,7 @@ const databaseEnvironmentSchema = z.object({
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().min(1).default('127.0.0.1'),
+  MEDIA_DIRECTORY: z.string({ error: 'Expected the directory for photos' }).min(1),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
 });
@@ -18,6 +19,7 @@ export interface Config {
   databaseUrl: string;
   port: number;
   host: string;
+  mediaDirectory: string;
   trustedProxyCount: number;
   logLevel: string;
 }
@@ -39,6 +41,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     databaseUrl: variables.DATABASE_URL,
     port: variables.PORT,
     host: variables.HOST,
+    mediaDirectory: variables.MEDIA_DIRECTORY,
     trustedProxyCount: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
   };

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { MediaStore } from './media/media-store.ts';
 import type { Clock } from './time/clock.ts';
 
 /** What most services need. The HTTP server and the operator commands both provide it. */
@@ -10,4 +11,5 @@ export interface ServiceContext {
 
 export interface AppDependencies extends ServiceContext {
   logger: Logger;
+  mediaStore: MediaStore;
 }

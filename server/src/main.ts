@@ -3,17 +3,22 @@ import { readConfig } from './config.ts';
 import { createPool } from './db/pool.ts';
 import { startHttpServer, stopHttpServer, waitForShutdownSignal } from './http/server.ts';
 import { createLogger } from './logger.ts';
+import { createFileMediaStore } from './media/media-store.ts';
+import { startRealtimeServer } from './realtime/server.ts';
 import { systemClock } from './time/clock.ts';
 
 const config = readConfig(process.env);
 const logger = createLogger(config.logLevel);
 const pool = createPool(config.databaseUrl, logger);
+const mediaStore = createFileMediaStore(config.mediaDirectory);
+const dependencies = { pool, clock: systemClock, logger, mediaStore };
 
-const app = createApp({ pool, clock: systemClock, logger }, config);
-const server = await startHttpServer(app, config);
+const server = await startHttpServer(createApp(dependencies, config), config);
+const realtimeServer = await startRealtimeServer(server, dependencies, config);
 logger.info({ address: server.address() }, 'server started');
 
 await waitForShutdownSignal();
+await realtimeServer.stop();
 await stopHttpServer(server);
 await pool.end();
 logger.info('server stopped');

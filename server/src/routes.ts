@@ -2,9 +2,12 @@ import type { Route } from './http/define-route.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { batchRoutes } from './modules/batches/routes.ts';
 import { cityRoutes } from './modules/cities/routes.ts';
+import { deviceTokenRoutes } from './modules/device-tokens/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
+import { heroRoutes } from './modules/heroes/routes.ts';
 import { placeRoutes } from './modules/places/routes.ts';
 import { recipientRoutes } from './modules/recipients/routes.ts';
+import { riderRoutes } from './modules/rider/routes.ts';
 import { stopRoutes } from './modules/stops/routes.ts';
 import { vendorRoutes } from './modules/vendors/routes.ts';
 
@@ -17,5 +20,8 @@ export const routes: readonly Route[] = [
   ...batchRoutes,
   ...stopRoutes,
   ...recipientRoutes,
+  ...heroRoutes,
+  ...deviceTokenRoutes,
+  ...riderRoutes,
   ...healthRoutes,
 ];

@@ -6,6 +6,7 @@ import {
   type ZodOpenApiResponsesObject,
 } from 'zod-openapi';
 import { ERROR_CATALOGUE, type ErrorCode } from '../errors.ts';
+import { SOCKET_PATHS } from '../realtime/openapi.ts';
 import { DEFAULT_BODY_FORMAT } from './body-formats.ts';
 import type { Route } from './define-route.ts';
 import { PROBLEM_CONTENT_TYPE, problemSchema } from './problem.ts';
@@ -62,7 +63,12 @@ export function createOpenApiDocument(routes: readonly Route[]): object {
   return createDocument({
     openapi: '3.1.0',
     info: { title: 'Soma API', version: '1.0.0', description: 'Amounts are in Ghana cedis.' },
-    components: { securitySchemes: { vendor: { type: 'http', scheme: 'bearer' } } },
-    paths,
+    components: {
+      securitySchemes: {
+        vendor: { type: 'http', scheme: 'bearer' },
+        hero: { type: 'http', scheme: 'bearer' },
+      },
+    },
+    paths: { ...paths, ...SOCKET_PATHS },
   });
 }

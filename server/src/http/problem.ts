@@ -23,7 +23,7 @@ export const problemSchema = z
 
 type Problem = z.infer<typeof problemSchema>;
 
-function convertToAppError(error: unknown): AppError {
+export function convertToAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
 
   // Express and its body parser put a 4xx `status` on a request that they cannot read.

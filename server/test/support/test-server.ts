@@ -1,5 +1,8 @@
+import { mkdtemp, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createApp } from '../../src/app.ts';
@@ -9,6 +12,8 @@ import { createPool } from '../../src/db/pool.ts';
 import type { AppDependencies } from '../../src/dependencies.ts';
 import { startHttpServer, stopHttpServer } from '../../src/http/server.ts';
 import { createLogger } from '../../src/logger.ts';
+import { createFileMediaStore } from '../../src/media/media-store.ts';
+import { startRealtimeServer, type RealtimeServer } from '../../src/realtime/server.ts';
 import type { Clock } from '../../src/time/clock.ts';
 import { seedCities } from './cities.ts';
 import { createTemporaryDatabase } from './database.ts';
@@ -25,6 +30,7 @@ export interface TestClock extends Clock {
 export interface TestServer extends AppDependencies {
   clock: TestClock;
   databaseUrl: string;
+  mediaDirectory: string;
   url: string;
   /** Sends requests without a token. */
   client: supertest.Agent;
@@ -65,12 +71,16 @@ export function useTestServer(): TestServer {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const server = { clock: createTestClock(), logger, logLines } as TestServer;
   let httpServer: Server;
+  let realtimeServer: RealtimeServer;
 
   beforeAll(async () => {
     server.databaseUrl = await createTemporaryDatabase();
     await runMigrations(server.databaseUrl);
     server.pool = createPool(server.databaseUrl, logger);
+    server.mediaDirectory = await mkdtemp(join(tmpdir(), 'soma-test-'));
+    server.mediaStore = createFileMediaStore(server.mediaDirectory);
     httpServer = await startHttpServer(createApp(server), { host: '127.0.0.1', port: 0 });
+    realtimeServer = await startRealtimeServer(httpServer, server, server);
     server.url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
     server.client = supertest.agent(server.url);
   });
@@ -83,9 +93,11 @@ export function useTestServer(): TestServer {
   });
 
   afterAll(async () => {
+    await realtimeServer.stop();
     await stopHttpServer(httpServer);
     await server.pool.end();
     await dropDatabase(server.databaseUrl);
+    await rm(server.mediaDirectory, { recursive: true });
   });
 
   return server;

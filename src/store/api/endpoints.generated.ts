@@ -1,22 +1,22 @@
-import { apiClient as api } from './apiClient';
+import { apiClient as api } from "./apiClient";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: (queryArg) => ({
         url: `/auth/signup`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.signUpInput,
       }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.signInInput,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+      query: () => ({ url: `/auth/logout`, method: "POST" }),
     }),
     getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
       query: () => ({ url: `/vendor` }),
@@ -24,7 +24,7 @@ const injectedRtkApi = api.injectEndpoints({
     saveVendor: build.mutation<SaveVendorApiResponse, SaveVendorApiArg>({
       query: (queryArg) => ({
         url: `/vendor`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.vendorInput,
       }),
     }),
@@ -70,10 +70,10 @@ const injectedRtkApi = api.injectEndpoints({
     createBatch: build.mutation<CreateBatchApiResponse, CreateBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.createBatchInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
@@ -85,39 +85,39 @@ const injectedRtkApi = api.injectEndpoints({
     updateBatch: build.mutation<UpdateBatchApiResponse, UpdateBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.updateBatchInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     deleteBatch: build.mutation<DeleteBatchApiResponse, DeleteBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
-        method: 'DELETE',
+        method: "DELETE",
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     submitBatch: build.mutation<SubmitBatchApiResponse, SubmitBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}/submit`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.submitBatchInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     cancelBatch: build.mutation<CancelBatchApiResponse, CancelBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}/cancel`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.cancelBatchInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
@@ -131,11 +131,58 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/stops/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
-    listRecipients: build.query<ListRecipientsApiResponse, ListRecipientsApiArg>({
+    getProofPhoto: build.query<GetProofPhotoApiResponse, GetProofPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}/proof`,
+      }),
+    }),
+    listRecipients: build.query<
+      ListRecipientsApiResponse,
+      ListRecipientsApiArg
+    >({
       query: () => ({ url: `/recipients` }),
+    }),
+    listHeroes: build.query<ListHeroesApiResponse, ListHeroesApiArg>({
+      query: (queryArg) => ({
+        url: `/heroes`,
+        params: {
+          cityId: queryArg.cityId,
+          q: queryArg.q,
+          zoneId: queryArg.zoneId,
+          available: queryArg.available,
+        },
+      }),
+    }),
+    assignBatch: build.mutation<AssignBatchApiResponse, AssignBatchApiArg>({
+      query: (queryArg) => ({
+        url: `/batches/${encodeURIComponent(String(queryArg.id))}/assign`,
+        method: "POST",
+        body: queryArg.assignBatchInput,
+        headers: {
+          "Idempotency-Key": queryArg["Idempotency-Key"],
+        },
+      }),
+    }),
+    registerDeviceToken: build.mutation<
+      RegisterDeviceTokenApiResponse,
+      RegisterDeviceTokenApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/device-tokens`,
+        method: "POST",
+        body: queryArg.deviceTokenInput,
+      }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
+    }),
+    openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+      query: (queryArg) => ({
+        url: `/ws`,
+        params: {
+          token: queryArg.token,
+        },
+      }),
     }),
   }),
   overrideExisting: false,
@@ -173,8 +220,14 @@ export type ListPlacesApiArg = {
 };
 export type ListBatchesApiResponse = /** status 200 Success */ BatchPage;
 export type ListBatchesApiArg = {
-  period?: 'today' | 'yesterday' | 'all';
-  status?: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  period?: "today" | "yesterday" | "all";
+  status?:
+    | "draft"
+    | "submitted"
+    | "assigned"
+    | "in_progress"
+    | "completed"
+    | "cancelled";
   /** Part of the reference, or of a recipient's name or phone number. */
   q?: string;
   cursor?: string;
@@ -183,7 +236,7 @@ export type ListBatchesApiArg = {
 export type CreateBatchApiResponse = /** status 201 Success */ Batch;
 export type CreateBatchApiArg = {
   /** A repeat with the same key gets the first successful response. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   createBatchInput: CreateBatchInput;
 };
 export type GetBatchApiResponse = /** status 200 Success */ Batch;
@@ -194,27 +247,27 @@ export type UpdateBatchApiResponse = /** status 200 Success */ Batch;
 export type UpdateBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   updateBatchInput: UpdateBatchInput;
 };
 export type DeleteBatchApiResponse = unknown;
 export type DeleteBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
 };
 export type SubmitBatchApiResponse = /** status 200 Success */ Batch;
 export type SubmitBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   submitBatchInput: SubmitBatchInput;
 };
 export type CancelBatchApiResponse = /** status 200 Success */ Batch;
 export type CancelBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  'Idempotency-Key'?: string;
+  "Idempotency-Key"?: string;
   cancelBatchInput: CancelBatchInput;
 };
 export type ListStopsApiResponse = /** status 200 Success */ StopList;
@@ -225,32 +278,64 @@ export type GetStopApiResponse = /** status 200 Success */ StopDetail;
 export type GetStopApiArg = {
   id: string;
 };
+export type GetProofPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetProofPhotoApiArg = {
+  id: string;
+};
 export type ListRecipientsApiResponse = /** status 200 Success */ RecipientList;
 export type ListRecipientsApiArg = void;
+export type ListHeroesApiResponse = /** status 200 Success */ HeroList;
+export type ListHeroesApiArg = {
+  /** Without it, every city is listed. */
+  cityId?: string;
+  /** Part of the name, code or phone number. */
+  q?: string;
+  zoneId?: string;
+  available?: boolean;
+};
+export type AssignBatchApiResponse = /** status 200 Success */ Batch;
+export type AssignBatchApiArg = {
+  id: string;
+  /** A repeat with the same key gets the first successful response. */
+  "Idempotency-Key"?: string;
+  assignBatchInput: AssignBatchInput;
+};
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = {
+  deviceTokenInput: DeviceTokenInput;
+};
 export type GetHealthApiResponse = /** status 200 Success */ Health;
 export type GetHealthApiArg = void;
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = {
+  /** Replaces the bearer header. */
+  token?: string;
+};
 export type Session = {
   token: string;
   vendorId: string;
 };
 export type ProblemCode =
-  | 'validation_failed'
-  | 'invalid_credentials'
-  | 'unauthorized'
-  | 'vendor_not_approved'
-  | 'profile_missing'
-  | 'not_found'
-  | 'email_taken'
-  | 'batch_changed'
-  | 'batch_empty'
-  | 'id_conflict'
-  | 'idempotency_key_reused'
-  | 'price_changed'
-  | 'city_unavailable'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'internal_error'
-  | 'database_unavailable';
+  | "validation_failed"
+  | "invalid_credentials"
+  | "unauthorized"
+  | "vendor_not_approved"
+  | "profile_missing"
+  | "not_found"
+  | "email_taken"
+  | "batch_changed"
+  | "batch_empty"
+  | "id_conflict"
+  | "idempotency_key_reused"
+  | "price_changed"
+  | "city_unavailable"
+  | "hero_offline"
+  | "hero_unavailable"
+  | "stop_conflict"
+  | "payload_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "database_unavailable";
 export type FieldError = {
   path: string;
   code: string;
@@ -283,7 +368,7 @@ export type Vendor = {
   id: string;
   email: string;
   businessName: string;
-  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
+  vendorType: "restaurant" | "grocery" | "pharmacy" | "ecommerce" | "other";
   contactName: string;
   contactPhone: string;
   cityId: string;
@@ -293,13 +378,13 @@ export type Vendor = {
   pickupAddressText: string | null;
   /** Changes with the shopfront photo. */
   photoKey: string | null;
-  approvalStatus: 'pending' | 'approved' | 'rejected' | 'suspended';
+  approvalStatus: "pending" | "approved" | "rejected" | "suspended";
   rejectionNote: string | null;
   createdAt: string;
 };
 export type VendorInput = {
   businessName: string;
-  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
+  vendorType: "restaurant" | "grocery" | "pharmacy" | "ecommerce" | "other";
   contactName: string;
   /** +233 or 0, then 9 digits. Stored with +233. */
   contactPhone: string;
@@ -357,7 +442,13 @@ export type Batch = {
   id: string;
   reference: string;
   vendorId: string;
-  status: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  status:
+    | "draft"
+    | "submitted"
+    | "assigned"
+    | "in_progress"
+    | "completed"
+    | "cancelled";
   version: number;
   heroId: string | null;
   hero: BatchHero | null;
@@ -442,9 +533,16 @@ export type Stop = {
   codCollected: number | null;
   itemDescription: string | null;
   instructions: string | null;
-  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  status: "pending" | "in_transit" | "delivered" | "failed";
   failureReason:
-    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
+    | (
+        | "recipient_absent"
+        | "wrong_address"
+        | "refused"
+        | "unreachable"
+        | "other"
+      )
+    | null;
   failureNote: string | null;
   proofPhotoKey: string | null;
   statusUpdatedAt: string;
@@ -454,7 +552,7 @@ export type StopList = {
   batchVersion: number;
 };
 export type StopStatusChange = {
-  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  status: "pending" | "in_transit" | "delivered" | "failed";
   changedAt: string;
 };
 export type StopDetail = {
@@ -475,14 +573,27 @@ export type StopDetail = {
   codCollected: number | null;
   itemDescription: string | null;
   instructions: string | null;
-  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
+  status: "pending" | "in_transit" | "delivered" | "failed";
   failureReason:
-    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
+    | (
+        | "recipient_absent"
+        | "wrong_address"
+        | "refused"
+        | "unreachable"
+        | "other"
+      )
+    | null;
   failureNote: string | null;
   proofPhotoKey: string | null;
   statusUpdatedAt: string;
   batchReference: string;
-  batchStatus: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
+  batchStatus:
+    | "draft"
+    | "submitted"
+    | "assigned"
+    | "in_progress"
+    | "completed"
+    | "cancelled";
   batchVersion: number;
   /** Oldest first. */
   statusHistory: StopStatusChange[];
@@ -504,6 +615,122 @@ export type Recipient = {
 export type RecipientList = {
   items: Recipient[];
 };
-export type Health = {
-  status: 'ok';
+export type Hero = {
+  id: string;
+  fullName: string;
+  heroCode: string;
+  /** Null outside the vendor's city. */
+  phone: string | null;
+  cityId: string;
+  cityName: string;
+  zoneIds: string[];
+  /** In the order of zoneIds. */
+  zoneNames: string[];
+  availability: "available" | "busy" | "offline";
+  /** Batches that are assigned or in progress. */
+  activeBatchCount: number;
+  lastSeenAt: string | null;
 };
+export type HeroList = {
+  items: Hero[];
+};
+export type AssignBatchInput = {
+  version: number;
+  heroId: string;
+};
+export type DeviceTokenInput = {
+  token: string;
+  platform: "android" | "ios";
+};
+export type Health = {
+  status: "ok";
+};
+export type BatchUpdatedEvent = {
+  reference: string;
+  status:
+    | "draft"
+    | "submitted"
+    | "assigned"
+    | "in_progress"
+    | "completed"
+    | "cancelled";
+  version: number;
+  heroId: string | null;
+  hero: BatchHero | null;
+  stopCount: number;
+  inTransitCount: number;
+  deliveredCount: number;
+  failedCount: number;
+  totalCost: number;
+  totalCod: number;
+  codCollected: number;
+  createdAt: string;
+  submittedAt: string | null;
+  assignedAt: string | null;
+  acceptedAt: string | null;
+  startedAt: string | null;
+  completedAt: string | null;
+  cancelledAt: string | null;
+  updatedAt: string;
+  type: "batch.updated";
+  batchId: string;
+  /** True when the write changed stops or batch fields that no event carries. */
+  requiresRefetch: boolean;
+};
+export type BatchDeletedEvent = {
+  type: "batch.deleted";
+  batchId: string;
+};
+export type StopUpdatedEvent = {
+  batchId: string;
+  sequence: number;
+  recipientName: string;
+  status: "pending" | "in_transit" | "delivered" | "failed";
+  failureReason:
+    | (
+        | "recipient_absent"
+        | "wrong_address"
+        | "refused"
+        | "unreachable"
+        | "other"
+      )
+    | null;
+  failureNote: string | null;
+  codCollected: number | null;
+  proofPhotoKey: string | null;
+  statusUpdatedAt: string;
+  type: "stop.updated";
+  stopId: string;
+  batchReference: string;
+  /** The batch's version after this change. */
+  version: number;
+};
+export type HeroAvailabilityEvent = {
+  availability: "available" | "busy" | "offline";
+  /** Batches that are assigned or in progress. */
+  activeBatchCount: number;
+  lastSeenAt: string | null;
+  type: "hero.availability";
+  heroId: string;
+};
+export type HeroUpdatedEvent = {
+  type: "hero.updated";
+  heroId: string;
+};
+export type VendorUpdatedEvent = {
+  approvalStatus: "pending" | "approved" | "rejected" | "suspended";
+  rejectionNote: string | null;
+  cityId: string;
+  type: "vendor.updated";
+};
+export type HeartbeatEvent = {
+  type: "heartbeat";
+};
+export type RealtimeEvent =
+  | BatchUpdatedEvent
+  | BatchDeletedEvent
+  | StopUpdatedEvent
+  | HeroAvailabilityEvent
+  | HeroUpdatedEvent
+  | VendorUpdatedEvent
+  | HeartbeatEvent;

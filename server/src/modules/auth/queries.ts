@@ -76,6 +76,15 @@ export async function updateSessionLastUsedAt(
   await database.query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [sessionId, now]);
 }
 
-export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+/** Returns the ids of the deleted sessions. */
+export async function deleteSessions(
+  database: Queryable,
+  accountId: string,
+  sessionId?: string,
+): Promise<string[]> {
+  const { rows } = await database.query<{ id: string }>(
+    'DELETE FROM sessions WHERE account_id = $1 AND ($2::uuid IS NULL OR id = $2) RETURNING id',
+    [accountId, sessionId],
+  );
+  return rows.map(({ id }) => id);
 }

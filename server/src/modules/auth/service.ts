@@ -1,12 +1,14 @@
+import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/pool.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import type { ServiceContext } from '../../dependencies.ts';
 import { AppError } from '../../errors.ts';
+import { publishSessionsEnded } from '../../realtime/publish.ts';
 import { addDays } from '../../time/clock.ts';
 import { generateToken, hashToken } from '../../tokens.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import {
-  deleteSession,
+  deleteSessions,
   insertAccount,
   insertSession,
   selectAccountByEmail,
@@ -56,8 +58,19 @@ export async function signIn(
   return createSession(pool, account, clock.now());
 }
 
-export async function signOut({ pool }: ServiceContext, session: VendorSession): Promise<void> {
-  await deleteSession(pool, session.sessionId);
+/** Ends one session, or all of the account's without `sessionId`, and closes their sockets. */
+export async function endSessions(
+  client: PoolClient,
+  vendorId: string,
+  sessionId?: string,
+): Promise<void> {
+  await publishSessionsEnded(client, vendorId, await deleteSessions(client, vendorId, sessionId));
+}
+
+export function signOut({ pool }: ServiceContext, session: VendorSession): Promise<void> {
+  return runInTransaction(pool, (client) =>
+    endSessions(client, session.vendorId, session.sessionId),
+  );
 }
 
 export async function authenticateSession(

@@ -1,18 +1,8 @@
 import { removePhoneSeparators } from '../../domain/phone.ts';
+import { normalizeSearchText } from '../../domain/search-text.ts';
 import type { StopInput } from '../stops/schemas.ts';
 
 const COUNTRY_CODE = '+233';
-
-/** Removes differences of case, accents, apostrophes and spacing, and spells ɛ and ɔ as e and o. */
-function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\p{Mark}'’]/gu, '')
-    .replaceAll('ɛ', 'e')
-    .replaceAll('ɔ', 'o')
-    .replace(/\s+/g, ' ');
-}
 
 /** Returns one line per distinct name and phone number, the latter in both of its forms. */
 export function createSearchText(

@@ -4,6 +4,7 @@ import type { ServiceContext } from '../../dependencies.ts';
 import type { ApprovalStatus } from '../../domain/statuses.ts';
 import { normalizeEmail } from '../../domain/text.ts';
 import { AppError, createValidationError } from '../../errors.ts';
+import { publishVendorUpdated } from '../../realtime/publish.ts';
 import { selectAccountByEmail } from '../auth/queries.ts';
 import { loadServiceArea } from '../cities/service.ts';
 import { lockVendor, selectVendor, updateApproval, upsertVendor } from './queries.ts';
@@ -58,6 +59,7 @@ export function saveVendor(
     const approval = getApprovalAfterEdit(previousVendor, input);
     const vendor = await upsertVendor(client, vendorId, { ...input, ...approval }, clock.now());
     if (!vendor) throw new AppError('unauthorized');
+    await publishVendorUpdated(client, vendor);
     return vendor;
   });
 }
@@ -77,6 +79,9 @@ export async function setApproval(
     if (!account) throw new AppError('not_found', `No account has the email ${email}`);
     const vendor = await lockVendor(client, account.id, 'NO KEY UPDATE');
     if (!vendor) throw new AppError('profile_missing', `${email} has not saved a profile yet`);
-    return updateApproval(client, vendor.id, { approvalStatus, rejectionNote: note });
+    const approval = { approvalStatus, rejectionNote: note };
+    const updatedVendor = await updateApproval(client, vendor.id, approval);
+    await publishVendorUpdated(client, updatedVendor);
+    return updatedVendor;
   });
 }

@@ -1,0 +1,49 @@
+import sharp, { type Metadata } from 'sharp';
+import { AppError, createValidationError } from '../errors.ts';
+import type { MediaStore } from './media-store.ts';
+
+const MAX_PIXEL_COUNT = 50_000_000;
+const MAX_STORED_EDGE_PIXELS = 1600;
+const JPEG_QUALITY = 78;
+const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
+
+function rejectPhoto(code: 'invalid_image' | 'too_many_pixels'): never {
+  throw createValidationError([{ path: 'photo', code }]);
+}
+
+/** Returns an upright JPEG without metadata; a phone's EXIF data includes its GPS position. */
+export function encodePhoto(image: Buffer): Promise<Buffer> {
+  // Some phones' cameras write valid JPEG files on which the decoder reports warnings.
+  return sharp(image, { failOn: 'error' })
+    .rotate()
+    .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
+}
+
+/** Reads only the header, so that a small file cannot make the server decode a huge image. */
+async function readImageHeader(upload: Buffer): Promise<Metadata> {
+  return sharp(upload, { limitInputPixels: false }).metadata();
+}
+
+/** Validates, encodes and stores an uploaded image, and returns its key. */
+export async function storePhoto(mediaStore: MediaStore, upload: Buffer): Promise<string> {
+  const header = await readImageHeader(upload).catch(() => rejectPhoto('invalid_image'));
+  if (!UPLOAD_FORMATS.includes(header.format)) rejectPhoto('invalid_image');
+  if (header.width * header.height > MAX_PIXEL_COUNT) rejectPhoto('too_many_pixels');
+  return mediaStore.save(await encodePhoto(upload).catch(() => rejectPhoto('invalid_image')));
+}
+
+/** Throws `not_found` when there is no key, or no photo under it. */
+export async function readPhoto(
+  mediaStore: MediaStore,
+  key: string | null | undefined,
+): Promise<Buffer> {
+  const photo = key && (await mediaStore.read(key));
+  if (!photo) throw new AppError('not_found', 'The photo does not exist');
+  return photo;
+}
