@@ -84,7 +84,7 @@ module.exports = defineConfig(
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptEslint.configs.recommended],
     rules: {
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf)$'] }],

@@ -13,6 +13,9 @@ const API_URL = `http://localhost:${API_PORT}`;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const POLL_INTERVAL_MS = 500;
 
+// Offline mode skips Expo's account and version lookups, which need the internet.
+const EXPO_ENVIRONMENT = { APP_VARIANT: 'development', EXPO_OFFLINE: '1' };
+
 const COMMANDS: ConcurrentlyCommandInput[] = [
   {
     name: 'api',
@@ -23,12 +26,12 @@ const COMMANDS: ConcurrentlyCommandInput[] = [
   {
     name: 'phone',
     command: `expo start dev/phone --dev-client --scheme soma --port ${METRO_PORT}`,
-    env: { APP_VARIANT: 'development', EXPO_PUBLIC_API_PORT: API_PORT },
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: API_PORT },
   },
   {
     name: 'preview',
     command: `expo start dev/preview --web --localhost --port ${PREVIEW_PORT}`,
-    env: { APP_VARIANT: 'development', EXPO_PUBLIC_API_URL: API_URL, BROWSER: 'none' },
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: API_URL, BROWSER: 'none' },
   },
 ];
 

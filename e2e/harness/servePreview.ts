@@ -40,7 +40,7 @@ function calculateFingerprint(): string {
 function exportPreview(): void {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
     cwd: 'dev/preview',
-    env: { ...process.env, EXPO_PUBLIC_API_URL: BUNDLED_API_URL },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: BUNDLED_API_URL },
     stdio: 'inherit',
   });
 }
