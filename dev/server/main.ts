@@ -15,6 +15,7 @@ import { startRealtimeServer } from '../../server/src/realtime/server.ts';
 import { systemClock } from '../../server/src/time/clock.ts';
 import { formatConnectionHelp } from './connection-help.ts';
 import { addCors } from './cors.ts';
+import { printingMailer } from './printing-mailer.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
 import { seedEmptyDatabase } from './seed.ts';
 
@@ -35,7 +36,7 @@ await runMigrations(config.databaseUrl);
 const logger = createLogger(config.logLevel);
 const pool = createPool(config.databaseUrl, logger);
 const mediaStore = createFileMediaStore(config.mediaDirectory);
-const dependencies = { pool, clock: systemClock, logger, mediaStore };
+const dependencies = { pool, clock: systemClock, logger, mailer: printingMailer, mediaStore };
 await seedEmptyDatabase(dependencies);
 
 const server = await startHttpServer(addCors(createApp(dependencies, config)), config);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { SmtpConfig } from './mail/mailer.ts';
 
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -13,6 +14,16 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   MEDIA_DIRECTORY: z.string({ error: 'Expected the directory for photos' }).min(1),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+});
+
+const smtpEnvironmentSchema = z.object({
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Expected a URL such as smtps://user:password@host:465',
+  }),
+  MAIL_FROM: z
+    .string({ error: 'Expected a sender such as Soma <hello@example.com>' })
+    .includes('@'),
 });
 
 export interface Config {
@@ -33,6 +44,11 @@ function parseEnvironment<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEn
 /** For commands that need the database and none of the HTTP server's settings. */
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+export function readSmtpConfig(environment: NodeJS.ProcessEnv): SmtpConfig {
+  const variables = parseEnvironment(smtpEnvironmentSchema, environment);
+  return { smtpUrl: variables.SMTP_URL, mailFrom: variables.MAIL_FROM };
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { Mailer } from './mail/mailer.ts';
 import type { MediaStore } from './media/media-store.ts';
 import type { Clock } from './time/clock.ts';
 
@@ -11,5 +12,6 @@ export interface ServiceContext {
 
 export interface AppDependencies extends ServiceContext {
   logger: Logger;
+  mailer: Mailer;
   mediaStore: MediaStore;
 }

@@ -2,6 +2,8 @@ import type { Tariff } from './modules/cities/schemas.ts';
 
 export const ERROR_CATALOGUE = {
   validation_failed: { status: 400, title: 'The request is invalid' },
+  invalid_reset_code: { status: 400, title: 'The reset code is wrong, used or expired' },
+  wrong_password: { status: 400, title: 'The password is incorrect' },
   invalid_credentials: { status: 401, title: 'The email or password is incorrect' },
   unauthorized: { status: 401, title: 'The bearer token is missing, invalid or expired' },
   vendor_not_approved: { status: 403, title: 'The vendor is not approved' },
@@ -17,6 +19,7 @@ export const ERROR_CATALOGUE = {
   hero_offline: { status: 409, title: 'The hero is offline' },
   hero_unavailable: { status: 409, title: 'The hero is deactivated, unknown or in another city' },
   stop_conflict: { status: 409, title: 'The stop status does not allow this change' },
+  active_batches: { status: 409, title: 'A batch is submitted, assigned or in progress' },
   payload_too_large: { status: 413, title: 'The request body is too large' },
   rate_limited: { status: 429, title: 'The rate limit is exceeded' },
   internal_error: { status: 500, title: 'The server failed unexpectedly' },

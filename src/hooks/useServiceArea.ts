@@ -18,7 +18,7 @@ export interface ServiceArea {
   /** Undefined until the zones are known. */
   locateZone: ZoneLocator<Zone> | undefined;
   isLoading: boolean;
-  /** Set only when the zones or the tariff are unknown, since saved ones serve offline. */
+  /** Set only when a part is unknown, since saved parts serve offline. */
   error: unknown;
   refetch: () => void;
 }
@@ -31,8 +31,9 @@ export function useServiceArea(cityId: string | null | undefined): ServiceArea {
 
   const zones = zonesResult.currentData?.items;
   const tariff = tariffResult.currentData;
-  const isIncomplete = !zones || !tariff;
-  const isFetching = zonesResult.isFetching || tariffResult.isFetching;
+  const results = [citiesResult, zonesResult, tariffResult];
+  const isIncomplete = !citiesResult.data || !zones || !tariff;
+  const isFetching = results.some((result) => result.isFetching);
 
   return {
     city: citiesResult.data?.items.find(({ id }) => id === cityId),
@@ -40,9 +41,9 @@ export function useServiceArea(cityId: string | null | undefined): ServiceArea {
     tariff,
     locateZone: useMemo(() => zones && createZoneLocator(zones), [zones]),
     isLoading: isIncomplete && isFetching,
-    error: isIncomplete && !isFetching ? (zonesResult.error ?? tariffResult.error) : undefined,
+    error: isIncomplete && !isFetching ? results.find(({ error }) => error)?.error : undefined,
     refetch: () => {
-      for (const result of [citiesResult, zonesResult, tariffResult]) {
+      for (const result of results) {
         if (!result.isUninitialized) void result.refetch();
       }
     },

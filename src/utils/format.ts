@@ -1,6 +1,8 @@
 import type { Point } from '@domain/geo';
 import { convertToPesewas } from '@domain/money';
 
+export { formatInternationalPhoneNumber, formatPhoneNumber } from '@domain/phone';
+
 export const CURRENCY_SYMBOL = 'GH₵';
 
 /** 1245 → "1,245". */
@@ -23,16 +25,4 @@ export function formatDistance(distanceKm: number): string {
 
 export function formatCoordinates({ lat, lng }: Point): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
-const NORMALIZED_PHONE_NUMBER = /^\+233(\d{2})(\d{3})(\d{4})$/;
-
-/** "+233240000301" → "024 000 0301". Any other text is returned unchanged. */
-export function formatPhoneNumber(phoneNumber: string): string {
-  return phoneNumber.replace(NORMALIZED_PHONE_NUMBER, '0$1 $2 $3');
-}
-
-/** "+233240000301" → "+233 24 000 0301". Any other text is returned unchanged. */
-export function formatInternationalPhoneNumber(phoneNumber: string): string {
-  return phoneNumber.replace(NORMALIZED_PHONE_NUMBER, '+233 $1 $2 $3');
 }

@@ -1,13 +1,17 @@
 import type { Command } from 'commander';
 import type { ServiceContext } from '../dependencies.ts';
+import type { Mailer } from '../mail/mailer.ts';
 
 /** What the commands need from the process that runs them. */
 export interface AdminRuntime {
   /** A function, so that `--help` works without DATABASE_URL. */
   getContext(): ServiceContext;
+  /** A function, so that commands that send no mail work without SMTP_URL. */
+  getMailer(): Mailer;
   /** The directory against which file arguments are resolved. */
   workingDirectory: string;
   writeOutput(text: string): void;
+  writeWarning(text: string): void;
 }
 
 export interface OutputOptions {

@@ -20,3 +20,14 @@ export async function runInTransaction<Result>(
     client.release(isConnectionBroken);
   }
 }
+
+/** Every query of `operation` sees the same committed state, so that their figures agree. */
+export function runInSnapshot<Result>(
+  pool: Pool,
+  operation: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(pool, async (client) => {
+    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return operation(client);
+  });
+}

@@ -12,3 +12,15 @@ export function normalizePhoneNumber(text: string): string | null {
   const nationalNumber = GHANA_NUMBER.exec(removePhoneSeparators(text))?.[1];
   return nationalNumber ? `+233${nationalNumber}` : null;
 }
+
+const NORMALIZED_NUMBER = /^\+233(\d{2})(\d{3})(\d{4})$/;
+
+/** "+233240000301" → "024 000 0301". Any other text is returned unchanged. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(NORMALIZED_NUMBER, '0$1 $2 $3');
+}
+
+/** "+233240000301" → "+233 24 000 0301". Any other text is returned unchanged. */
+export function formatInternationalPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(NORMALIZED_NUMBER, '+233 $1 $2 $3');
+}

@@ -39,3 +39,11 @@ export function isValidEmail(text: string): boolean {
   const email = normalizeEmail(text);
   return email.length <= TEXT_LIMITS.email.max && EMAIL_FORMAT.test(email);
 }
+
+export const RESET_CODE_LENGTH = 8;
+
+/** Returns the digits of a reset code, which people paste with spaces, or null if it is malformed. */
+export function normalizeResetCode(text: string): string | null {
+  const code = text.replace(/[\s-]/g, '');
+  return code.length === RESET_CODE_LENGTH && /^\d+$/.test(code) ? code : null;
+}

@@ -31,3 +31,17 @@ export function getPeriodRange(period: Period, now: Date): TimeRange {
       return { start: null, end: null };
   }
 }
+
+export function getAccraMonthStart(date: Date): Date {
+  return new Date(`${formatAccraDate(date).slice(0, 7)}-01T00:00:00Z`);
+}
+
+export interface BoundedTimeRange extends TimeRange {
+  start: Date;
+  end: Date;
+}
+
+/** `from` and `to` are `YYYY-MM-DD` in Accra, and both days are included. */
+export function getDateRange(from: string, to: string): BoundedTimeRange {
+  return { start: new Date(`${from}T00:00:00Z`), end: addDays(new Date(`${to}T00:00:00Z`), 1) };
+}

@@ -10,8 +10,10 @@ export async function runAdminCommand(server: TestServer, ...args: string[]): Pr
   let output = '';
   const program = createProgram({
     getContext: () => server,
+    getMailer: () => server.mailer,
     workingDirectory: tmpdir(),
     writeOutput: (text) => (output += text),
+    writeWarning: (text) => (output += text),
   });
   await program.parseAsync(args, { from: 'user' });
   return output;

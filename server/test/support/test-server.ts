@@ -12,6 +12,7 @@ import { createPool } from '../../src/db/pool.ts';
 import type { AppDependencies } from '../../src/dependencies.ts';
 import { startHttpServer, stopHttpServer } from '../../src/http/server.ts';
 import { createLogger } from '../../src/logger.ts';
+import type { Mail } from '../../src/mail/mailer.ts';
 import { createFileMediaStore } from '../../src/media/media-store.ts';
 import { startRealtimeServer, type RealtimeServer } from '../../src/realtime/server.ts';
 import type { Clock } from '../../src/time/clock.ts';
@@ -36,6 +37,8 @@ export interface TestServer extends AppDependencies {
   client: supertest.Agent;
   /** The current test's log output. */
   logLines: string[];
+  /** The current test's mail, unless the test replaces `mailer`. */
+  sentMails: Mail[];
 }
 
 function createTestClock(): TestClock {
@@ -90,6 +93,8 @@ export function useTestServer(): TestServer {
     await deleteAllRows(server);
     await seedCities(server);
     logLines.length = 0;
+    server.sentMails = [];
+    server.mailer = { send: async (mail) => void server.sentMails.push(mail) };
   });
 
   afterAll(async () => {

@@ -1,22 +1,46 @@
-import { apiClient as api } from "./apiClient";
+import { apiClient as api } from './apiClient';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: (queryArg) => ({
         url: `/auth/signup`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signUpInput,
       }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signInInput,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({ url: `/auth/logout`, method: "POST" }),
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot`,
+        method: 'POST',
+        body: queryArg.requestPasswordResetInput,
+      }),
+    }),
+    resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/reset`,
+        method: 'POST',
+        body: queryArg.resetPasswordInput,
+      }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/delete-account`,
+        method: 'POST',
+        body: queryArg.deleteAccountInput,
+      }),
     }),
     getVendor: build.query<GetVendorApiResponse, GetVendorApiArg>({
       query: () => ({ url: `/vendor` }),
@@ -24,9 +48,22 @@ const injectedRtkApi = api.injectEndpoints({
     saveVendor: build.mutation<SaveVendorApiResponse, SaveVendorApiArg>({
       query: (queryArg) => ({
         url: `/vendor`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.vendorInput,
       }),
+    }),
+    saveVendorPhoto: build.mutation<SaveVendorPhotoApiResponse, SaveVendorPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/vendor/photo`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    getVendorPhoto: build.query<GetVendorPhotoApiResponse, GetVendorPhotoApiArg>({
+      query: () => ({ url: `/vendor/photo` }),
+    }),
+    deleteVendorPhoto: build.mutation<DeleteVendorPhotoApiResponse, DeleteVendorPhotoApiArg>({
+      query: () => ({ url: `/vendor/photo`, method: 'DELETE' }),
     }),
     listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
       query: () => ({ url: `/cities` }),
@@ -70,10 +107,10 @@ const injectedRtkApi = api.injectEndpoints({
     createBatch: build.mutation<CreateBatchApiResponse, CreateBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.createBatchInput,
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
@@ -85,39 +122,39 @@ const injectedRtkApi = api.injectEndpoints({
     updateBatch: build.mutation<UpdateBatchApiResponse, UpdateBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.updateBatchInput,
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
     deleteBatch: build.mutation<DeleteBatchApiResponse, DeleteBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
+        method: 'DELETE',
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
     submitBatch: build.mutation<SubmitBatchApiResponse, SubmitBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}/submit`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.submitBatchInput,
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
     cancelBatch: build.mutation<CancelBatchApiResponse, CancelBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}/cancel`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.cancelBatchInput,
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
@@ -136,10 +173,7 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/stops/${encodeURIComponent(String(queryArg.id))}/proof`,
       }),
     }),
-    listRecipients: build.query<
-      ListRecipientsApiResponse,
-      ListRecipientsApiArg
-    >({
+    listRecipients: build.query<ListRecipientsApiResponse, ListRecipientsApiArg>({
       query: () => ({ url: `/recipients` }),
     }),
     listHeroes: build.query<ListHeroesApiResponse, ListHeroesApiArg>({
@@ -156,20 +190,43 @@ const injectedRtkApi = api.injectEndpoints({
     assignBatch: build.mutation<AssignBatchApiResponse, AssignBatchApiArg>({
       query: (queryArg) => ({
         url: `/batches/${encodeURIComponent(String(queryArg.id))}/assign`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.assignBatchInput,
         headers: {
-          "Idempotency-Key": queryArg["Idempotency-Key"],
+          'Idempotency-Key': queryArg['Idempotency-Key'],
         },
       }),
     }),
-    registerDeviceToken: build.mutation<
-      RegisterDeviceTokenApiResponse,
-      RegisterDeviceTokenApiArg
-    >({
+    getDashboard: build.query<GetDashboardApiResponse, GetDashboardApiArg>({
+      query: (queryArg) => ({
+        url: `/dashboard`,
+        params: {
+          period: queryArg.period,
+        },
+      }),
+    }),
+    getCashStatement: build.query<GetCashStatementApiResponse, GetCashStatementApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/cod`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportStops: build.query<ExportStopsApiResponse, ExportStopsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/stops.csv`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    registerDeviceToken: build.mutation<RegisterDeviceTokenApiResponse, RegisterDeviceTokenApiArg>({
       query: (queryArg) => ({
         url: `/device-tokens`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.deviceTokenInput,
       }),
     }),
@@ -198,12 +255,35 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  requestPasswordResetInput: RequestPasswordResetInput;
+};
+export type ResetPasswordApiResponse = unknown;
+export type ResetPasswordApiArg = {
+  resetPasswordInput: ResetPasswordInput;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deleteAccountInput: DeleteAccountInput;
+};
 export type GetVendorApiResponse = /** status 200 Success */ Vendor;
 export type GetVendorApiArg = void;
 export type SaveVendorApiResponse = /** status 200 Success */ Vendor;
 export type SaveVendorApiArg = {
   vendorInput: VendorInput;
 };
+export type SaveVendorPhotoApiResponse = /** status 200 Success */ Vendor;
+export type SaveVendorPhotoApiArg = {
+  body: {
+    /** JPEG, PNG or WebP, of at most 10 MB and 50 megapixels. */
+    photo: Blob;
+  };
+};
+export type GetVendorPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetVendorPhotoApiArg = void;
+export type DeleteVendorPhotoApiResponse = /** status 200 Success */ Vendor;
+export type DeleteVendorPhotoApiArg = void;
 export type ListCitiesApiResponse = /** status 200 Success */ CityList;
 export type ListCitiesApiArg = void;
 export type ListZonesApiResponse = /** status 200 Success */ ZoneList;
@@ -220,14 +300,8 @@ export type ListPlacesApiArg = {
 };
 export type ListBatchesApiResponse = /** status 200 Success */ BatchPage;
 export type ListBatchesApiArg = {
-  period?: "today" | "yesterday" | "all";
-  status?:
-    | "draft"
-    | "submitted"
-    | "assigned"
-    | "in_progress"
-    | "completed"
-    | "cancelled";
+  period?: 'today' | 'yesterday' | 'all';
+  status?: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
   /** Part of the reference, or of a recipient's name or phone number. */
   q?: string;
   cursor?: string;
@@ -236,7 +310,7 @@ export type ListBatchesApiArg = {
 export type CreateBatchApiResponse = /** status 201 Success */ Batch;
 export type CreateBatchApiArg = {
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   createBatchInput: CreateBatchInput;
 };
 export type GetBatchApiResponse = /** status 200 Success */ Batch;
@@ -247,27 +321,27 @@ export type UpdateBatchApiResponse = /** status 200 Success */ Batch;
 export type UpdateBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   updateBatchInput: UpdateBatchInput;
 };
 export type DeleteBatchApiResponse = unknown;
 export type DeleteBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
 };
 export type SubmitBatchApiResponse = /** status 200 Success */ Batch;
 export type SubmitBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   submitBatchInput: SubmitBatchInput;
 };
 export type CancelBatchApiResponse = /** status 200 Success */ Batch;
 export type CancelBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   cancelBatchInput: CancelBatchInput;
 };
 export type ListStopsApiResponse = /** status 200 Success */ StopList;
@@ -297,8 +371,26 @@ export type AssignBatchApiResponse = /** status 200 Success */ Batch;
 export type AssignBatchApiArg = {
   id: string;
   /** A repeat with the same key gets the first successful response. */
-  "Idempotency-Key"?: string;
+  'Idempotency-Key'?: string;
   assignBatchInput: AssignBatchInput;
+};
+export type GetDashboardApiResponse = /** status 200 Success */ Dashboard;
+export type GetDashboardApiArg = {
+  period?: 'today' | 'yesterday' | 'all';
+};
+export type GetCashStatementApiResponse = /** status 200 Success */ CashStatement;
+export type GetCashStatementApiArg = {
+  /** A date in Accra. The range includes it. */
+  from: string;
+  /** A date in Accra. The range includes it. */
+  to: string;
+};
+export type ExportStopsApiResponse = /** status 200 Success */ string;
+export type ExportStopsApiArg = {
+  /** A date in Accra. The range includes it. */
+  from: string;
+  /** A date in Accra. The range includes it. */
+  to: string;
 };
 export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = {
@@ -316,26 +408,29 @@ export type Session = {
   vendorId: string;
 };
 export type ProblemCode =
-  | "validation_failed"
-  | "invalid_credentials"
-  | "unauthorized"
-  | "vendor_not_approved"
-  | "profile_missing"
-  | "not_found"
-  | "email_taken"
-  | "batch_changed"
-  | "batch_empty"
-  | "id_conflict"
-  | "idempotency_key_reused"
-  | "price_changed"
-  | "city_unavailable"
-  | "hero_offline"
-  | "hero_unavailable"
-  | "stop_conflict"
-  | "payload_too_large"
-  | "rate_limited"
-  | "internal_error"
-  | "database_unavailable";
+  | 'validation_failed'
+  | 'invalid_reset_code'
+  | 'wrong_password'
+  | 'invalid_credentials'
+  | 'unauthorized'
+  | 'vendor_not_approved'
+  | 'profile_missing'
+  | 'not_found'
+  | 'email_taken'
+  | 'batch_changed'
+  | 'batch_empty'
+  | 'id_conflict'
+  | 'idempotency_key_reused'
+  | 'price_changed'
+  | 'city_unavailable'
+  | 'hero_offline'
+  | 'hero_unavailable'
+  | 'stop_conflict'
+  | 'active_batches'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'database_unavailable';
 export type FieldError = {
   path: string;
   code: string;
@@ -364,11 +459,23 @@ export type SignInInput = {
   email: string;
   password: string;
 };
+export type RequestPasswordResetInput = {
+  email: string;
+};
+export type ResetPasswordInput = {
+  email: string;
+  /** The 8 digits from the mail. */
+  code: string;
+  password: string;
+};
+export type DeleteAccountInput = {
+  password: string;
+};
 export type Vendor = {
   id: string;
   email: string;
   businessName: string;
-  vendorType: "restaurant" | "grocery" | "pharmacy" | "ecommerce" | "other";
+  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
   contactName: string;
   contactPhone: string;
   cityId: string;
@@ -378,13 +485,13 @@ export type Vendor = {
   pickupAddressText: string | null;
   /** Changes with the shopfront photo. */
   photoKey: string | null;
-  approvalStatus: "pending" | "approved" | "rejected" | "suspended";
+  approvalStatus: 'pending' | 'approved' | 'rejected' | 'suspended';
   rejectionNote: string | null;
   createdAt: string;
 };
 export type VendorInput = {
   businessName: string;
-  vendorType: "restaurant" | "grocery" | "pharmacy" | "ecommerce" | "other";
+  vendorType: 'restaurant' | 'grocery' | 'pharmacy' | 'ecommerce' | 'other';
   contactName: string;
   /** +233 or 0, then 9 digits. Stored with +233. */
   contactPhone: string;
@@ -442,13 +549,7 @@ export type Batch = {
   id: string;
   reference: string;
   vendorId: string;
-  status:
-    | "draft"
-    | "submitted"
-    | "assigned"
-    | "in_progress"
-    | "completed"
-    | "cancelled";
+  status: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
   version: number;
   heroId: string | null;
   hero: BatchHero | null;
@@ -533,16 +634,9 @@ export type Stop = {
   codCollected: number | null;
   itemDescription: string | null;
   instructions: string | null;
-  status: "pending" | "in_transit" | "delivered" | "failed";
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
   failureReason:
-    | (
-        | "recipient_absent"
-        | "wrong_address"
-        | "refused"
-        | "unreachable"
-        | "other"
-      )
-    | null;
+    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
   failureNote: string | null;
   proofPhotoKey: string | null;
   statusUpdatedAt: string;
@@ -552,7 +646,7 @@ export type StopList = {
   batchVersion: number;
 };
 export type StopStatusChange = {
-  status: "pending" | "in_transit" | "delivered" | "failed";
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
   changedAt: string;
 };
 export type StopDetail = {
@@ -573,27 +667,14 @@ export type StopDetail = {
   codCollected: number | null;
   itemDescription: string | null;
   instructions: string | null;
-  status: "pending" | "in_transit" | "delivered" | "failed";
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
   failureReason:
-    | (
-        | "recipient_absent"
-        | "wrong_address"
-        | "refused"
-        | "unreachable"
-        | "other"
-      )
-    | null;
+    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
   failureNote: string | null;
   proofPhotoKey: string | null;
   statusUpdatedAt: string;
   batchReference: string;
-  batchStatus:
-    | "draft"
-    | "submitted"
-    | "assigned"
-    | "in_progress"
-    | "completed"
-    | "cancelled";
+  batchStatus: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
   batchVersion: number;
   /** Oldest first. */
   statusHistory: StopStatusChange[];
@@ -626,7 +707,7 @@ export type Hero = {
   zoneIds: string[];
   /** In the order of zoneIds. */
   zoneNames: string[];
-  availability: "available" | "busy" | "offline";
+  availability: 'available' | 'busy' | 'offline';
   /** Batches that are assigned or in progress. */
   activeBatchCount: number;
   lastSeenAt: string | null;
@@ -638,22 +719,94 @@ export type AssignBatchInput = {
   version: number;
   heroId: string;
 };
+export type DailyStopCounts = {
+  date: string;
+  deliveredCount: number;
+  failedCount: number;
+};
+export type FailureReasonCount = {
+  reason: 'recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other';
+  count: number;
+};
+export type Dashboard = {
+  /** Today's date in Accra. */
+  date: string;
+  monthBatchCount: number;
+  deliveredCount: number;
+  failedCount: number;
+  /** Delivered ÷ finished, from 0 to 1. Null when no stop has finished. */
+  successRate: number | null;
+  codExpected: number;
+  codCollected: number;
+  deliveryCost: number;
+  /** The last 14 days, oldest first, by the day a stop finished. */
+  dailyStopCounts: DailyStopCounts[];
+  /** The period's reasons, most frequent first. */
+  failureReasons: FailureReasonCount[];
+  /** Unfinished batches of any date and the period's latest others, newest first. */
+  recentBatches: Batch[];
+};
+export type CashTotals = {
+  deliveredCount: number;
+  failedCount: number;
+  openCount: number;
+  /** codCollected + codOutstanding + codFailed + codShort − codOver */
+  codExpected: number;
+  codCollected: number;
+  /** The COD of stops that are still open. */
+  codOutstanding: number;
+  /** The COD of stops that failed. */
+  codFailed: number;
+  codShort: number;
+  codOver: number;
+  deliveryCost: number;
+};
+export type HeroCash = {
+  /** Null for batches that have no hero yet. */
+  heroId: string | null;
+  heroName: string | null;
+  heroCode: string | null;
+  totals: CashTotals;
+};
+export type PaymentDifference = {
+  stopId: string;
+  batchId: string;
+  batchReference: string;
+  sequence: number;
+  recipientName: string;
+  heroId: string;
+  codAmount: number;
+  codCollected: number;
+  deliveredAt: string;
+};
+export type DashboardComparison = {
+  /** Collected on batches created in the range. */
+  codCollected: number;
+  /** Collected in the range, on batches created before it. */
+  codFromEarlierBatches: number;
+  /** Collected after the range, on batches created in it. */
+  codCollectedLater: number;
+};
+export type CashStatement = {
+  from: string;
+  to: string;
+  totals: CashTotals;
+  /** Most cash collected first. */
+  heroes: HeroCash[];
+  /** Every short or over payment, newest first. */
+  differences: PaymentDifference[];
+  dashboard: DashboardComparison;
+};
 export type DeviceTokenInput = {
   token: string;
-  platform: "android" | "ios";
+  platform: 'android' | 'ios';
 };
 export type Health = {
-  status: "ok";
+  status: 'ok';
 };
 export type BatchUpdatedEvent = {
   reference: string;
-  status:
-    | "draft"
-    | "submitted"
-    | "assigned"
-    | "in_progress"
-    | "completed"
-    | "cancelled";
+  status: 'draft' | 'submitted' | 'assigned' | 'in_progress' | 'completed' | 'cancelled';
   version: number;
   heroId: string | null;
   hero: BatchHero | null;
@@ -672,59 +825,52 @@ export type BatchUpdatedEvent = {
   completedAt: string | null;
   cancelledAt: string | null;
   updatedAt: string;
-  type: "batch.updated";
+  type: 'batch.updated';
   batchId: string;
   /** True when the write changed stops or batch fields that no event carries. */
   requiresRefetch: boolean;
 };
 export type BatchDeletedEvent = {
-  type: "batch.deleted";
+  type: 'batch.deleted';
   batchId: string;
 };
 export type StopUpdatedEvent = {
   batchId: string;
   sequence: number;
   recipientName: string;
-  status: "pending" | "in_transit" | "delivered" | "failed";
+  status: 'pending' | 'in_transit' | 'delivered' | 'failed';
   failureReason:
-    | (
-        | "recipient_absent"
-        | "wrong_address"
-        | "refused"
-        | "unreachable"
-        | "other"
-      )
-    | null;
+    ('recipient_absent' | 'wrong_address' | 'refused' | 'unreachable' | 'other') | null;
   failureNote: string | null;
   codCollected: number | null;
   proofPhotoKey: string | null;
   statusUpdatedAt: string;
-  type: "stop.updated";
+  type: 'stop.updated';
   stopId: string;
   batchReference: string;
   /** The batch's version after this change. */
   version: number;
 };
 export type HeroAvailabilityEvent = {
-  availability: "available" | "busy" | "offline";
+  availability: 'available' | 'busy' | 'offline';
   /** Batches that are assigned or in progress. */
   activeBatchCount: number;
   lastSeenAt: string | null;
-  type: "hero.availability";
+  type: 'hero.availability';
   heroId: string;
 };
 export type HeroUpdatedEvent = {
-  type: "hero.updated";
+  type: 'hero.updated';
   heroId: string;
 };
 export type VendorUpdatedEvent = {
-  approvalStatus: "pending" | "approved" | "rejected" | "suspended";
+  approvalStatus: 'pending' | 'approved' | 'rejected' | 'suspended';
   rejectionNote: string | null;
   cityId: string;
-  type: "vendor.updated";
+  type: 'vendor.updated';
 };
 export type HeartbeatEvent = {
-  type: "heartbeat";
+  type: 'heartbeat';
 };
 export type RealtimeEvent =
   | BatchUpdatedEvent

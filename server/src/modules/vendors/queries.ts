@@ -89,3 +89,11 @@ export async function updateApproval(
   );
   return getFirstRow(result);
 }
+
+export async function updatePhotoKey(
+  database: Queryable,
+  vendorId: string,
+  photoKey: string | null,
+): Promise<void> {
+  await database.query('UPDATE vendors SET photo_key = $2 WHERE id = $1', [vendorId, photoKey]);
+}
