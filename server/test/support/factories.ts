@@ -95,6 +95,11 @@ export async function createDraft(vendor: TestVendor, overrides = {}): Promise<B
   return response.body;
 }
 
+export function saveDraft(vendor: TestVendor, draft: Batch, overrides = {}): supertest.Test {
+  const input = buildBatchInput({ id: draft.id, version: draft.version, ...overrides });
+  return vendor.client.put(`/batches/${draft.id}`).send(input);
+}
+
 export function submitDraft(vendor: TestVendor, draft: Batch): supertest.Test {
   return vendor.client
     .post(`/batches/${draft.id}/submit`)

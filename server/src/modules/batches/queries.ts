@@ -29,7 +29,7 @@ export interface BatchFilter {
   vendorId: string;
   createdRange: TimeRange;
   status?: BatchStatus;
-  search?: { referenceTerm: string; recipientTerm: string };
+  search?: { referenceTerm: string; recipientTerm: string | null };
   cursor?: BatchCursor;
   limit: number;
 }

@@ -17,11 +17,11 @@ export function createSearchText(
   return [...lines].join('\n');
 }
 
-/** Returns the substring to look for in a batch's search text. */
-export function createSearchTerm(query: string): string {
+/** Returns the substring to look for in a batch's search text, or null when none is left. */
+export function createSearchTerm(query: string): string | null {
   const phoneText = removePhoneSeparators(query);
   const isPartOfPhoneNumber = /^\+?\d+$/.test(phoneText);
   return isPartOfPhoneNumber
     ? phoneText.replace(/^(\+|00)2330?/, COUNTRY_CODE)
-    : normalizeSearchText(query);
+    : normalizeSearchText(query).trim() || null;
 }
