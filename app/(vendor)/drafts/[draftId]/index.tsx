@@ -1,0 +1,1 @@
+export { BatchEditorScreen as default } from '@/features/batch-editor';

@@ -1,0 +1,1 @@
+export { MoveStopsScreen as default } from '@/features/batch-editor';

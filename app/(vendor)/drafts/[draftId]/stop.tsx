@@ -1,0 +1,1 @@
+export { StopFormScreen as default } from '@/features/batch-editor';

@@ -1,0 +1,51 @@
+import * as Haptics from 'expo-haptics';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useToast } from '@/hooks/useToast';
+import { useAppStore } from '@/store/hooks';
+import { draftActions, selectDraft, type DraftStop } from '@/store/slices/drafts';
+
+export interface StopActions {
+  /** Removes the stop and offers Undo. */
+  removeStop: (stopId: string) => void;
+  moveStop: (fromIndex: number, toIndex: number) => void;
+}
+
+/** The functions read the store when called, so their identity survives edits of the draft. */
+export function useStopActions(draftId: string): StopActions {
+  const { t } = useTranslation(['editor', 'common']);
+  const store = useAppStore();
+  const { showToast } = useToast();
+
+  return useMemo(() => {
+    const getStops = (): DraftStop[] => selectDraft(store.getState(), draftId)?.stops ?? [];
+
+    return {
+      removeStop(stopId) {
+        const index = getStops().findIndex(({ id }) => id === stopId);
+        const stop = getStops()[index];
+        if (!stop) return;
+        store.dispatch(draftActions.removeStops({ draftId, stopIds: [stopId] }));
+        showToast({
+          message: t('stop.removed', { name: stop.recipientName }),
+          action: {
+            label: t('common:undo'),
+            onPress: () => store.dispatch(draftActions.restoreStop({ draftId, stop, index })),
+          },
+        });
+      },
+
+      moveStop(fromIndex, toIndex) {
+        const stop = getStops()[fromIndex];
+        if (!stop) return;
+        store.dispatch(draftActions.moveStop({ draftId, fromIndex, toIndex }));
+        void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+        AccessibilityInfo.announceForAccessibility(
+          t('stop.moved', { name: stop.recipientName, number: toIndex + 1 }),
+        );
+      },
+    };
+  }, [draftId, showToast, store, t]);
+}
