@@ -1,0 +1,84 @@
+import { expect, test, VendorApi } from '../harness/index.ts';
+import { fillField, fillProfile, pressButton } from '../support/account.ts';
+
+test('setup', async ({ page, openApp, capture }) => {
+  await openApp(await VendorApi.signUp(), '/profile-setup');
+  await expect(page.getByLabel('Business name')).toBeVisible();
+  await capture('setup');
+
+  await pressButton(page, 'Save profile');
+  await expect(page.getByText('Choose your city.')).toBeVisible();
+  await capture('setup-invalid');
+
+  await fillProfile(page);
+  await page.getByLabel('Pickup address or landmark').scrollIntoViewIfNeeded();
+  await capture('setup-filled');
+});
+
+test('setup without cities', async ({ page, openApp, network, capture }) => {
+  await network.holdRequests('GET /cities');
+  await openApp(await VendorApi.signUp(), '/profile-setup');
+  await expect(page.getByRole('heading', { name: 'Your business' })).toBeVisible();
+  await capture('setup-loading');
+
+  await network.failRequests('GET /cities');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('setup-error');
+});
+
+for (const approvalStatus of ['approved', 'pending', 'rejected', 'suspended'] as const) {
+  test(`profile ${approvalStatus}`, async ({ page, createVendor, openApp, capture }) => {
+    const rejectionNote =
+      approvalStatus === 'rejected' ? 'We couldn’t reach you on this phone number.' : undefined;
+    await openApp(await createVendor({ approvalStatus, rejectionNote }), '/profile');
+    await expect(page.getByText('Restaurant · Accra')).toBeVisible();
+    await capture(approvalStatus);
+  });
+}
+
+test('profile with long names', async ({ page, createVendor, openApp, network, capture }) => {
+  const vendor = await createVendor({
+    businessName: 'Nana Akua Ɔwusuaa & Daughters Wholesale Provisions and Cold Store Enterprise',
+    contactName: 'Nana Akua Ɔwusuaa Frimpomaa Agyeman-Badu Boateng Mensah-Bonsu',
+    vendorType: 'ecommerce',
+  });
+  await openApp(vendor, '/profile');
+  await expect(page.getByText('E-commerce · Accra')).toBeVisible();
+  await network.goOffline();
+  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await capture('long-names-offline');
+
+  await pressButton(page, 'Sign out');
+  await capture('sign-out');
+});
+
+test('edit', async ({ page, createVendor, openApp, capture }) => {
+  await openApp(await createVendor(), '/profile');
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Business name', 'Osu Grill');
+  await capture('edit');
+
+  await pressButton(page, 'Back');
+  await capture('edit-discard');
+
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save changes');
+  await capture('edit-review');
+
+  await pressButton(page, 'Save and send for review');
+  await expect(page.getByText('Profile saved and sent for review.')).toBeVisible();
+  await capture('edit-saved');
+});
+
+for (const [name, title] of [
+  ['appearance', 'Appearance'],
+  ['privacy', 'Account and privacy'],
+  ['about', 'About Soma'],
+] as const) {
+  test(name, async ({ page, createVendor, openApp, capture }) => {
+    await openApp(await createVendor(), `/account/${name}`);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await capture(name);
+  });
+}

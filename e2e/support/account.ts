@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { pickLocation } from './map.ts';
+
+export function createEmail(): string {
+  return `vendor-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Earlier screens of a stack stay in the page, hidden, with their own fields. */
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function signIn(page: Page, email: string, password: string): Promise<void> {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
+export async function fillProfile(page: Page): Promise<void> {
+  await fillField(page, 'Business name', 'Osu Corner Pharmacy');
+  await page.getByRole('combobox', { name: 'Business type' }).selectOption('Pharmacy');
+  await fillField(page, 'Contact name', 'Ama Owusu');
+  await fillField(page, 'Contact phone', '024 000 0200');
+  await page.getByRole('combobox', { name: 'City' }).selectOption('Accra');
+  await pressButton(page, /Choose on map/);
+  await pickLocation(page, { lat: 5.556, lng: -0.182 });
+}
