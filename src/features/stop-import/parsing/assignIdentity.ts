@@ -1,5 +1,5 @@
 import { trimPunctuation } from './cleanText';
-import { filterTokens, hasToken } from './tokens';
+import { AMOUNT_KINDS, filterTokens, hasToken } from './tokens';
 import type { StopRecord, Token } from './types';
 import { findAddressStart, getAddressScore } from './vocabulary';
 
@@ -38,6 +38,21 @@ function attachAddressNumbers(tokens: readonly Token[]): Token[] {
   return result;
 }
 
+/** In "Ama, 024…, Osu, 50, Birthday gift" the words after the amount are the item. */
+function markTrailingItems(tokens: readonly Token[]): Token[] {
+  const amountIndex = tokens.findIndex((token) => hasToken([token], ...AMOUNT_KINDS, 'paid'));
+  const leadingFields = filterTokens(
+    tokens.slice(0, Math.max(amountIndex, 0)),
+    'text',
+    'name',
+    'address',
+  );
+  return tokens.map((token, index) => {
+    const isTrailing = leadingFields.length >= 2 && index > amountIndex && token.kind === 'text';
+    return isTrailing && getAddressScore(token.text) === 0 ? { ...token, kind: 'item' } : token;
+  });
+}
+
 function chooseName(texts: readonly Token[], positionScores: readonly number[]): Token | undefined {
   const scores = texts
     .slice(0, SCORED_POSITION_COUNT)
@@ -70,7 +85,7 @@ export function assignIdentity(
   positionScores: readonly number[],
   hasSenderName: boolean,
 ): Token[] {
-  const tokens = attachAddressNumbers(recordTokens);
+  const tokens = markTrailingItems(attachAddressNumbers(recordTokens));
   const texts = filterTokens(tokens, 'text');
   const needsName = !hasToken(tokens, 'name');
   if (needsName && texts.length === 1 && !hasToken(tokens, 'address')) {

@@ -59,7 +59,8 @@ function buildRow(record: StopRecord, sender: string, positionScores: number[]):
     recipientName: joinField(tokens, 'name', ' ') || senderName,
     recipientPhone: restorePhoneNumber(phoneText) ?? phoneText,
     // A shared location is an address too, and the hero can open it.
-    addressText: joinField(tokens, 'address') || locationText.slice(0, TEXT_LIMITS.addressText.max),
+    addressText:
+      joinField(tokens, 'address') || truncateText(locationText, TEXT_LIMITS.addressText.max),
     ...cod,
     itemDescription: quantity && item ? `${quantity} × ${item}` : item,
     instructions: truncateText(

@@ -1,7 +1,7 @@
 import { collapseWhitespace, MAX_LINE_LENGTH, trimPunctuation, truncateText } from './cleanText';
 import { isNoiseLine, isTotalLine, removeGreeting } from './noise';
 import { containsPhone } from './phones';
-import { findDanglingLabel, tokenizeLine } from './tokenizeLine';
+import { isDanglingLabel, tokenizeLine } from './tokenizeLine';
 import type { Token } from './types';
 
 /** What precedes a line. A 'listItem' also separates it more firmly than an empty line does. */
@@ -23,6 +23,7 @@ const MESSAGE_HEADER = new RegExp(
   `^(?:\\[${TIMESTAMP}\\]|${DATE},? ${TIME} -) (?:([^:]{1,60}):(?: |$))?`,
   'i',
 );
+const COLUMN_GAP = /\t|(?<=[^\s:]) {3,}(?=[^\s:=-])/g;
 const EDITED_MARK = /<this message was edited>$/i;
 
 const LIST_NUMBER =
@@ -50,38 +51,61 @@ function replaceEmoji(text: string): string {
   return collapseWhitespace(labelled.replace(EMOJI, ' | ')).replace(/^[| ]+/, '');
 }
 
+function cleanLine(rawLine: string): string {
+  return collapseWhitespace(truncateText(rawLine).replace(COLUMN_GAP, ' | '));
+}
+
+/** `nextItemNumber` lets "2 Ama…" count as numbered without a dot, where it follows item 1. */
+function removeListNumber(text: string, nextItemNumber: number): string {
+  const bareNumber = `${nextItemNumber} `;
+  const isNumbered = text.startsWith(bareNumber) && containsPhone(text);
+  return isNumbered ? text.slice(bareNumber.length) : text.replace(LIST_NUMBER, '');
+}
+
 /** Yields the lines that hold a part of a stop, without timestamps, list markers and formatting. */
 export function* readChatLines(lines: readonly string[]): Generator<ChatLine> {
   let sender = '';
   let boundary: LineBoundary = 'paragraph';
   let danglingLabel = '';
+  let nextItemNumber = 1;
 
   for (const [index, rawLine] of lines.entries()) {
-    let text = collapseWhitespace(truncateText(rawLine).replace(/\t/g, ' | '));
+    let text = cleanLine(rawLine);
     const header = MESSAGE_HEADER.exec(text);
     if (header) {
       sender = trimPunctuation((header[1] ?? '').replace(EMOJI, '').replace(/^~/, ''));
       text = text.slice(header[0].length).replace(EDITED_MARK, '');
     }
     const isBlank = text === '' || HORIZONTAL_RULE.test(text);
-    if ((header || isBlank) && boundary === 'none') boundary = 'paragraph';
+    if (header || isBlank) {
+      danglingLabel = '';
+      if (boundary === 'none') boundary = 'paragraph';
+    }
     if (isBlank) continue;
 
-    let content = text.replace(TEXT_FORMATTING, '').trim().replace(BULLET, '');
-    if (LIST_NUMBER.test(content)) boundary = 'listItem';
-    content = removeGreeting(replaceEmoji(content.replace(LIST_NUMBER, '')));
-    if (findDanglingLabel(content)) {
+    const withoutBullet = text.replace(TEXT_FORMATTING, '').trim().replace(BULLET, '');
+    const withoutNumber = removeListNumber(withoutBullet, nextItemNumber);
+    const content = removeGreeting(replaceEmoji(withoutNumber));
+    const isLabelValue = danglingLabel !== '' && !content.includes(':') && !containsPhone(content);
+    // "Items:" labels every entry of the list under it, but only in the middle of an order.
+    const isListedValue = isLabelValue && boundary === 'none' && withoutNumber !== text;
+    if (withoutNumber !== withoutBullet && !isListedValue) {
+      boundary = 'listItem';
+      nextItemNumber += 1;
+    }
+    // "Order:" is a title above an order, and a label inside one.
+    const isNoise = isNoiseLine(content);
+    if (isDanglingLabel(content) && !(isNoise && boundary !== 'none')) {
       danglingLabel = content;
       continue;
     }
-    if (isNoiseLine(content)) continue;
+    if (isNoise) continue;
 
-    const isLabelValue = danglingLabel !== '' && !content.includes(':') && !containsPhone(content);
     const tokens: Token[] =
       rawLine.trim().length > MAX_LINE_LENGTH
         ? [{ kind: 'text', text }]
         : tokenizeLine(isLabelValue ? `${danglingLabel} ${content}` : content);
-    danglingLabel = '';
+    if (!isListedValue) danglingLabel = '';
     if (tokens.length === 0) continue;
 
     yield { lineNumber: index + 1, text, tokens, sender, boundary, isTotal: isTotalLine(content) };

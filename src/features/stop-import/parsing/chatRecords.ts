@@ -1,5 +1,5 @@
 import { readChatLines, type ChatLine } from './chatLines';
-import { filterTokens, hasToken } from './tokens';
+import { AMOUNT_KINDS, filterTokens, hasToken } from './tokens';
 import type { StopRecord, Token, TokenKind } from './types';
 import { getAddressScore, isAddressDetail } from './vocabulary';
 
@@ -9,7 +9,6 @@ type Group = [ChatLine, ...ChatLine[]];
 /** Keeps grouping linear in text that never starts another stop. */
 const MAX_GROUP_LINE_COUNT = 30;
 const IDENTITY_KINDS: TokenKind[] = ['text', 'name', 'address'];
-const AMOUNT_KINDS: TokenKind[] = ['number', 'amount', 'total', 'due'];
 
 function getTokens(lines: readonly ChatLine[]): Token[] {
   return lines.flatMap((line) => line.tokens);
@@ -17,6 +16,10 @@ function getTokens(lines: readonly ChatLine[]): Token[] {
 
 function hasPhone(line: ChatLine): boolean {
   return hasToken(line.tokens, 'phone');
+}
+
+function hasAmount(line: ChatLine): boolean {
+  return hasToken(line.tokens, ...AMOUNT_KINDS, 'paid');
 }
 
 function isPerson(token: Token): boolean {
@@ -47,33 +50,46 @@ function isDetailLine(line: ChatLine): boolean {
   return !hasPhone(line) && (!first || (first.kind === 'text' && isAddressDetail(first.text)));
 }
 
+/** Between two amounts, a name and an address are a stop even when a phone number is missing. */
+function countLinesSinceAmount(group: Group, line: ChatLine): number {
+  if (!hasAmount(line) || hasToken(line.tokens, ...IDENTITY_KINDS)) return 0;
+  const laterLines = group.slice(group.findIndex(hasAmount) + 1);
+  const isStop =
+    laterLines.length < group.length && countIdentityFields(getTokens(laterLines)) >= 2;
+  return isStop ? laterLines.length : 0;
+}
+
 function startsNextStop(group: Group, line: ChatLine): boolean {
   const tokens = getTokens(group);
   const isIdentified = countIdentityFields(tokens) >= 2;
   if (group.length >= MAX_GROUP_LINE_COUNT) return true;
   if (hasToken(line.tokens, 'name') && hasToken(tokens, 'name')) return true;
   if (hasPhone(line) && hasToken(tokens, 'phone')) {
-    const isSecondNumber = !isOrderLine(line) && group.slice(-1).some(hasPhone) && !isIdentified;
+    const followsNumber = group
+      .slice(-1)
+      .some((previous) => hasPhone(previous) && !(isIdentified && isOrderLine(previous)));
+    const isSecondNumber = followsNumber && !hasToken(line.tokens, ...IDENTITY_KINDS);
     return !isSecondNumber;
   }
-  if (isDetailLine(line)) return false;
-  if (isIdentified && line.tokens.some(isPerson) && tokens.some(isPerson)) return true;
-  if (hasPhone(line))
+  if (isDetailLine(line)) return countLinesSinceAmount(group, line) > 0;
+  const isSecondPerson = line.tokens.some(isPerson) && tokens.some(isPerson);
+  if (isIdentified && isSecondPerson) return true;
+  if (hasPhone(line)) {
     return isOrderLine(line) && countIdentityFields(tokens) + countIdentityFields(line.tokens) > 2;
-  return (
-    group.some(isOrderLine) &&
-    (isIdentified || (line.tokens.some(isPerson) && tokens.some(isPerson)))
-  );
+  }
+  return group.some(isOrderLine) && (isIdentified || isSecondPerson);
 }
 
 /**
- * In blocks without empty lines, only a second phone number reveals the next stop. That stop then
- * has as many lines before its number as `group` has, and they are at the end of `group`.
+ * In blocks without empty lines, only a second name or phone number reveals the next stop. That
+ * stop has as many lines before this field as `group` has, and they are at the end of `group`.
  */
 function countLinesOfNextStop(group: Group, line: ChatLine): number {
-  const phoneIndex = group.findIndex(hasPhone);
-  if (phoneIndex <= 0 || !hasPhone(line) || line.tokens.some(isPerson)) return 0;
-  const lineCount = Math.min(phoneIndex, group.length - phoneIndex - 1);
+  if (isDetailLine(line)) return countLinesSinceAmount(group, line);
+  const repeatedKind = hasToken(line.tokens, 'name') ? 'name' : 'phone';
+  if (repeatedKind === 'phone' && (!hasPhone(line) || line.tokens.some(isPerson))) return 0;
+  const fieldIndex = group.findIndex(({ tokens }) => hasToken(tokens, repeatedKind));
+  const lineCount = Math.min(fieldIndex, group.length - fieldIndex - 1);
   const firstLine = lineCount > 0 ? group[group.length - lineCount] : undefined;
   return firstLine?.tokens[0]?.kind === group[0].tokens[0]?.kind ? lineCount : 0;
 }
@@ -81,10 +97,8 @@ function countLinesOfNextStop(group: Group, line: ChatLine): number {
 function* splitParagraphs(lines: Iterable<ChatLine>): Generator<Group> {
   let group: Group | null = null;
   for (const line of lines) {
-    // A total that stands apart, or under one-line orders, sums the list and not the last stop.
-    const isListTotal =
-      line.isTotal && (line.boundary !== 'none' || !group || group.some(isOrderLine));
-    if (isListTotal) continue;
+    // A total under one-line orders sums the list, not the last stop.
+    if (line.isTotal && (!group || group.some(isOrderLine))) continue;
     if (!group) {
       group = [line];
     } else if (line.boundary !== 'none') {
@@ -109,11 +123,12 @@ function completesGroup(group: Group, next: Group): boolean {
   const [nextLine] = next;
   if (nextLine.boundary === 'none' || nextLine.sender !== group[0].sender) return false;
   if (group.length + next.length > MAX_GROUP_LINE_COUNT) return false;
-  if (next.every(isDetailLine)) return true;
 
   const tokens = getTokens(group);
   const nextTokens = getTokens(next);
   if (nextLine.boundary === 'listItem' && hasToken(nextTokens, 'text', 'name')) return false;
+  if (next.every(isDetailLine)) return true;
+
   const isRepeated = (...kinds: TokenKind[]): boolean =>
     hasToken(tokens, ...kinds) && hasToken(nextTokens, ...kinds);
   if (isRepeated('phone') || isRepeated(...AMOUNT_KINDS)) return false;
@@ -135,7 +150,13 @@ function createRecord(group: Group): StopRecord {
 export function* readChatRecords(lines: readonly string[]): Generator<StopRecord> {
   let group: Group | null = null;
   for (const next of splitParagraphs(readChatLines(lines))) {
-    if (group && completesGroup(group, next)) {
+    if (group && next.every((line) => line.isTotal)) {
+      // A total that stands apart sums the list, unless the last stop has no amount: then it may
+      // be that stop's, and the vendor decides.
+      const hasPayment = group.some(hasAmount);
+      const unclearPayment: Token = { kind: 'unclearPayment', text: next[0].text };
+      if (!hasPayment) group.push({ ...next[0], tokens: [unclearPayment] });
+    } else if (group && completesGroup(group, next)) {
       group.push(...next);
     } else {
       if (group) yield createRecord(group);

@@ -1,6 +1,8 @@
 /** Control characters other than tab and line breaks, direction marks, joiners and the BOM. */
 const INVISIBLE_CHARACTERS =
   /[\0-\b\x0e-\x1f\x7f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
+/** Half of an emoji, as a cut-off copy leaves it. The server refuses such text. */
+const LONE_SURROGATES = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const EDGE_PUNCTUATION = ' ,;:|/=-–—•·';
 
@@ -8,7 +10,11 @@ const EDGE_PUNCTUATION = ' ,;:|/=-–—•·';
 export const MAX_LINE_LENGTH = 2000;
 
 export function normalizeListText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replace(LINE_BREAKS, '\n').normalize('NFC');
+  return text
+    .replace(LONE_SURROGATES, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LINE_BREAKS, '\n')
+    .normalize('NFC');
 }
 
 export function collapseWhitespace(text: string): string {
@@ -24,8 +30,8 @@ export function trimPunctuation(text: string): string {
   return text.slice(start, end);
 }
 
-/** Cuts `text` to `MAX_LINE_LENGTH` without splitting a surrogate pair. */
-export function truncateText(text: string): string {
-  if (text.length <= MAX_LINE_LENGTH) return text;
-  return text.slice(0, MAX_LINE_LENGTH).replace(/[\ud800-\udbff]$/, '');
+/** Cuts `text` to `maxLength` without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength = MAX_LINE_LENGTH): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
 }

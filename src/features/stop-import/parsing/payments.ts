@@ -21,10 +21,12 @@ const CUED_AMOUNT = new RegExp(
   `\\b(?:amount|amt|price|cash)(?: is)? (${ANY_AMOUNT})|${MARKED_AMOUNT}`,
   'gi',
 );
+/** "2k" and "fifty cedis" are amounts that `parseCodAmount` refuses, so the vendor types them. */
+const INFORMAL_AMOUNT = /(?<![^ ,])\d+(?:\.\d+)?k\b|\b[a-z]+ cedis\b/gi;
 const MARKED_AMOUNT_PATTERN = new RegExp(MARKED_AMOUNT, 'i');
 
-const PART_PAID =
-  /\b(?:(?:part(?:ly|ially)?|half)[ -]pa(?:id|yment)|paid (?:half|part|(?:for )?delivery)|deposit|delivery(?: fee)? paid)\b/gi;
+const UNCLEAR_PAYMENT =
+  /\b(?:(?:part(?:ly|ially)?|half)[ -]pa(?:id|yment)|paid (?:half|part|(?:for )?delivery)|deposit|delivery(?: fee)? paid|plus delivery)\b|\+ ?delivery\b/gi;
 const UNPAID =
   /\b(?:(?:not|hasn['’]?t|has not)(?: yet)? paid(?: yet)?|unpaid|(?:to be paid|yet to pay|will pay|pay(?:ment|s)?|paid|cash) (?:on|upon) (?:delivery|arrival)|to be paid|yet to pay|(?<!no )cod)\b/gi;
 const PAID =
@@ -41,7 +43,8 @@ export function extractPayments(tokens: readonly Token[]): Token[] {
   const steps: [RegExp, TokenKind][] = [
     [DUE_AMOUNT, 'due'],
     [CUED_AMOUNT, 'amount'],
-    [PART_PAID, 'partPaid'],
+    [INFORMAL_AMOUNT, 'amount'],
+    [UNCLEAR_PAYMENT, 'unclearPayment'],
     [UNPAID, 'unpaid'],
     [PAID, 'paid'],
   ];

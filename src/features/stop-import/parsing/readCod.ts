@@ -1,9 +1,10 @@
-import { parseCodAmount } from '@domain/money';
+import { parseCodAmount, sumAmounts } from '@domain/money';
 
 import type { CodStatus, RowErrorCode } from '@/store/slices/drafts/importRow';
 
+import { truncateText } from './cleanText';
 import { findMarkedAmount } from './payments';
-import { filterTokens, hasToken, joinTokens } from './tokens';
+import { AMOUNT_KINDS, filterTokens, hasToken, joinTokens } from './tokens';
 import type { Token } from './types';
 import { expectsAddressNumber, startsWithStreet } from './vocabulary';
 
@@ -14,7 +15,7 @@ export interface CodReading {
   error: RowErrorCode | null;
 }
 
-const TRAILING_NUMBER = /(?:^|[ ,]|(?<=[a-z]{3})-)(\d+(?:[.,]\d+)*)\.?$/i;
+const TRAILING_NUMBER = /(?:^|[ ,]-?|(?<=[a-z]{3})-)(\d+(?:[.,]\d+)*)\.?$/i;
 
 function createReading(codStatus: CodStatus, codAmount = 0): CodReading {
   return { codAmount, codStatus, unclearAmountText: '', error: null };
@@ -22,6 +23,11 @@ function createReading(codStatus: CodStatus, codAmount = 0): CodReading {
 
 function createError(error: RowErrorCode, unclearAmountText: string): CodReading {
   return { codAmount: 0, codStatus: 'missing', unclearAmountText, error };
+}
+
+function createAmbiguityError(tokens: readonly Token[]): CodReading {
+  const evidence = filterTokens(tokens, ...AMOUNT_KINDS, 'fee', 'paid', 'unpaid', 'unclearPayment');
+  return createError('amount_ambiguous', truncateText(joinTokens(evidence, ' / ')));
 }
 
 /** Returns the number that ends `addressPart`, unless a word such as "House" claims it. */
@@ -35,7 +41,8 @@ function findUnclaimedNumber(addressPart: string): string | null {
 
 /** With no amount in a field of its own, looks for one inside the other fields. */
 function readMissingAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
-  if (hasToken(tokens, 'partPaid', 'unpaid')) return createError('amount_missing', '');
+  if (hasToken(tokens, 'unclearPayment')) return createAmbiguityError(tokens);
+  if (hasToken(tokens, 'unpaid')) return createError('amount_missing', '');
   if (hasToken(tokens, 'paid')) return createReading('paid');
 
   const freeText = joinTokens(filterTokens(tokens, 'address', 'item', 'instructions'), ' | ');
@@ -53,43 +60,45 @@ function mayBeHouseNumber(tokens: readonly Token[], number: Token): boolean {
   return number.kind === 'number' && next?.kind === 'address' && startsWithStreet(next.text);
 }
 
-export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReading {
-  const amounts = filterTokens(tokens, 'number', 'amount', 'total', 'due');
-  const candidates =
-    [filterTokens(amounts, 'due'), filterTokens(amounts, 'total')].find(
-      (group) => group.length > 0,
-    ) ?? amounts;
-  const [candidate] = candidates;
-  if (!candidate) return readMissingAmount(tokens, isTableRow);
+/** In a chat, "Total" may sum the whole list, so it must be the sum of the row's other figures. */
+function isOwnTotal(tokens: readonly Token[], total: number): boolean {
+  const prices = filterTokens(tokens, 'number', 'amount', 'fee').map(
+    ({ text }) => parseCodAmount(text.slice(text.indexOf(':') + 1)) ?? 0,
+  );
+  return !hasToken(tokens, 'number', 'amount') || sumAmounts(prices) === total;
+}
 
-  const amount = parseCodAmount(candidate.text);
-  if (candidates.length === 1 && amount === null)
-    return createError('amount_invalid', candidate.text);
+/** True when the layout of a chat leaves doubt about `amount`, which a table's columns would not. */
+function isDoubtfulInChat(tokens: readonly Token[], token: Token, amount: number): boolean {
+  if (token.kind === 'total') return !isOwnTotal(tokens, amount);
+  if (token.kind === 'due' || hasToken(tokens, 'paid')) return false;
+  return hasToken(tokens, 'fee') || mayBeHouseNumber(tokens, token);
+}
+
+function selectAmountTokens(tokens: readonly Token[]): Token[] {
+  if (hasToken(tokens, 'due')) return filterTokens(tokens, 'due');
+  if (hasToken(tokens, 'total')) return filterTokens(tokens, 'total');
+  return filterTokens(tokens, 'number', 'amount');
+}
+
+export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReading {
+  const [token, ...competingTokens] = selectAmountTokens(tokens);
+  if (!token) return readMissingAmount(tokens, isTableRow);
+  if (competingTokens.length > 0) return createAmbiguityError(tokens);
+
+  const amount = parseCodAmount(token.text);
+  if (amount === null) return createError('amount_invalid', token.text);
+  if (!isTableRow && isDoubtfulInChat(tokens, token, amount)) return createAmbiguityError(tokens);
 
   const isPaid = hasToken(tokens, 'paid');
-  const isDue = candidate.kind === 'due';
-  const isAmbiguous =
-    candidates.length > 1 ||
-    (!isTableRow && mayBeHouseNumber(tokens, candidate)) ||
-    (isPaid && hasToken(tokens, 'unpaid')) ||
-    (isPaid && isDue && amounts.length === 1 && amount !== 0) ||
-    (!isDue && hasToken(tokens, 'partPaid')) ||
-    (!isPaid && !isTableRow && candidate.kind === 'amount' && hasToken(tokens, 'fee'));
-  if (isAmbiguous || amount === null) {
-    const evidence = filterTokens(
-      tokens,
-      'number',
-      'amount',
-      'total',
-      'due',
-      'fee',
-      'paid',
-      'unpaid',
-      'partPaid',
-    );
-    return createError('amount_ambiguous', joinTokens(evidence, ' / '));
+  if (token.kind === 'due') {
+    if (isPaid && amount === 0) return createReading('paid');
+    // "Paid 100, balance 40" agrees. "COD 40, paid" does not.
+    const isContradicted = isPaid && !hasToken(tokens, 'number', 'amount', 'total');
+    return isContradicted ? createAmbiguityError(tokens) : createReading('stated', amount);
   }
-  return isPaid && (!isDue || amount === 0)
-    ? createReading('paid')
-    : createReading('stated', amount);
+  if (hasToken(tokens, 'unclearPayment') || (isPaid && hasToken(tokens, 'unpaid'))) {
+    return createAmbiguityError(tokens);
+  }
+  return isPaid ? createReading('paid') : createReading('stated', amount);
 }

@@ -11,6 +11,8 @@ export interface TableRow {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LINE_COUNT = 30;
+/** A timestamp, a list number or a label. */
+const CHAT_PREFIX = /^(?:\[|\d{1,4}[.)] |[a-z ]{2,20}: )/i;
 const SEPARATOR_HINT = /^"?sep=."?$/i;
 
 /** Also removes the `'024…` and `="024…"` by which spreadsheets keep a number as text. */
@@ -27,7 +29,8 @@ function splitLine(line: string, delimiter: string): string[] {
 /** A program writes no space after a comma, whereas a person typing a chat line does. */
 function isDelimitedLine(line: string, delimiter: string): boolean {
   const cells = splitLine(line, delimiter);
-  return cells.length >= 3 && (delimiter === '\t' || !cells.some((cell) => cell.startsWith(' ')));
+  if (cells.length < 3 || CHAT_PREFIX.test(line)) return false;
+  return delimiter === '\t' || !cells.some((cell) => cell.startsWith(' '));
 }
 
 /** Returns the delimiter of the table in `lines`, or null when they are not a table. */
@@ -35,7 +38,7 @@ export function detectDelimiter(lines: readonly string[]): string | null {
   const sample = lines
     .filter((line) => line.trim() !== '')
     .slice(0, SAMPLE_LINE_COUNT)
-    .map(truncateText);
+    .map((line) => truncateText(line));
   for (const line of sample) {
     const delimiter = DELIMITERS.find(
       (candidate) =>
@@ -45,12 +48,7 @@ export function detectDelimiter(lines: readonly string[]): string | null {
   }
   const phoneLines = sample.filter(containsPhone);
   const isTable = (delimiter: string): boolean =>
-    phoneLines.length > 0 &&
-    phoneLines.every(
-      (line) =>
-        isDelimitedLine(line, delimiter) &&
-        !/^\[?\d+[/).] ?\S+ /.test(line.split(delimiter)[0] ?? ''),
-    );
+    phoneLines.length > 0 && phoneLines.every((line) => isDelimitedLine(line, delimiter));
   return DELIMITERS.find(isTable) ?? null;
 }
 

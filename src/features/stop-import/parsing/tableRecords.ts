@@ -2,11 +2,11 @@ import type { LabelKind } from './labels';
 import { isNoiseLine, isTotalLine } from './noise';
 import { containsPhone } from './phones';
 import { cleanCell, type TableRow } from './splitTable';
-import { readHeader, type Column } from './tableHeader';
+import { isPriceColumn, readHeader, type Column } from './tableHeader';
 import { tokenizeLine } from './tokenizeLine';
 import { tokenizeCell } from './tokenizeText';
 import { tokenizeValue } from './tokenizeValue';
-import { filterTokens } from './tokens';
+import { filterTokens, hasToken } from './tokens';
 import type { StopRecord, Token, TokenKind } from './types';
 
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -24,6 +24,16 @@ const FALLBACKS: [LabelKind[], TokenKind[]][] = [
   [['location', 'latitude'], ['location']],
 ];
 
+/** Returns the cell, if any, that puts in doubt whether the row's amount is what to collect. */
+function findPaymentDoubt(tokens: readonly Token[], columns: readonly Column[]): string | null {
+  if (!hasToken(tokens, 'amount', 'total') || hasToken(tokens, 'due', 'paid')) return null;
+  const dueColumn = columns.find(({ kind }) => kind === 'due');
+  if (dueColumn && !hasToken(tokens, 'unpaid')) return `${dueColumn.label}: –`;
+  const [quantity] = filterTokens(tokens, 'quantity');
+  const mayBeUnitPrice = columns.some(isPriceColumn) && !hasToken(tokens, 'total');
+  return quantity && quantity.text !== '1' && mayBeUnitPrice ? `× ${quantity.text}` : null;
+}
+
 function tokenizeRow(cells: readonly string[], columns: readonly Column[]): Token[] {
   const fallbackKinds = FALLBACKS.flatMap(([labelKinds, tokenKinds]) =>
     columns.some(({ kind }) => kind && labelKinds.includes(kind)) ? [] : tokenKinds,
@@ -35,10 +45,12 @@ function tokenizeRow(cells: readonly string[], columns: readonly Column[]): Toke
   });
   // Locations are joined in token order, and a pair is read as latitude, longitude.
   const isLongitude = (index: number): boolean => columns[index]?.kind === 'longitude';
-  return [
+  const tokens = [
     ...tokensByColumn.filter((_, index) => !isLongitude(index)),
     ...tokensByColumn.filter((_, index) => isLongitude(index)),
   ].flat();
+  const doubt = findPaymentDoubt(tokens, columns);
+  return doubt ? [...tokens, { kind: 'unclearPayment', text: doubt }] : tokens;
 }
 
 /** True when the first cells count up by one, which amounts do not. */

@@ -78,14 +78,14 @@ function tokenizeLabelledText({ kind, text: label }: LabelMatch, value: string):
   }
   if (kind === 'ignored' && containsPhone(value) && hasToken(tokens, 'text')) return tokens;
   if (kind === 'paymentStatus' && filterTokens(tokens, 'text').length > 1) {
-    return [{ kind: 'partPaid', text: joinTokens(tokens, ', ') }];
+    return [{ kind: 'unclearPayment', text: joinTokens(tokens, ', ') }];
   }
   return tokenizeValue(kind, label, value);
 }
 
-/** Returns the kind of a label that stands alone on its line, with its value on the next. */
-export function findDanglingLabel(line: string): LabelKind | null {
-  return line.endsWith(':') ? classifyLabel(line) : null;
+/** True for a label that stands alone on its line, with its value on the next. */
+export function isDanglingLabel(line: string): boolean {
+  return line.endsWith(':') && classifyLabel(line) !== null;
 }
 
 export function tokenizeLine(line: string): Token[] {

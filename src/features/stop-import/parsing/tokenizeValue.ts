@@ -27,6 +27,7 @@ function tokenizeAmountValue(text: string, kind: TokenKind): Token[] {
   if (parseCodAmount(text) !== null) return [{ kind, text }];
   if (/^free$/i.test(text)) return [{ kind: 'paid', text }];
   if (kind === 'due' && NO.test(text)) return [{ kind: 'paid', text }];
+  if (kind === 'due' && YES.test(text)) return [{ kind: 'unpaid', text }];
   const tokens = tokenizeText(text);
   // Words that were not understood may change the amount, as in "120 + delivery".
   if (!/^[^-(]/.test(text) || hasToken(tokens, 'text', 'item', 'phone') || tokens.length === 0) {
@@ -41,16 +42,24 @@ function tokenizePaidValue(text: string): Token[] {
   if (YES.test(text)) return [{ kind: 'paid', text }];
   const amount = parseCodAmount(text);
   if (NO.test(text) || amount === 0) return [{ kind: 'unpaid', text }];
-  return amount === null ? tokenizePaymentStatus(text) : [{ kind: 'partPaid', text }];
+  return amount === null ? tokenizePaymentStatus(text) : [{ kind: 'unclearPayment', text }];
 }
 
 function tokenizePaymentStatus(text: string): Token[] {
   if (/^cash$/i.test(text)) return [{ kind: 'unpaid', text }];
   // "MoMo" does not say whether the money has arrived.
   if (/^(?:momo|mobile money|card|bank(?: transfer)?)$/i.test(text)) {
-    return [{ kind: 'partPaid', text }];
+    return [{ kind: 'unclearPayment', text }];
   }
-  return filterTokens(tokenizeText(text), 'number', 'amount', 'due', 'paid', 'unpaid', 'partPaid');
+  return filterTokens(
+    tokenizeText(text),
+    'number',
+    'amount',
+    'due',
+    'paid',
+    'unpaid',
+    'unclearPayment',
+  );
 }
 
 /** Reads `text` as the whole value of a column or a label of the given kind. */

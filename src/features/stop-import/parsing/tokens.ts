@@ -1,5 +1,7 @@
 import type { Token, TokenKind } from './types';
 
+export const AMOUNT_KINDS: TokenKind[] = ['number', 'amount', 'total', 'due'];
+
 export function filterTokens(tokens: readonly Token[], ...kinds: TokenKind[]): Token[] {
   return tokens.filter((token) => kinds.includes(token.kind));
 }

@@ -25,7 +25,8 @@ export type TokenKind =
   | 'fee'
   | 'paid'
   | 'unpaid'
-  | 'partPaid';
+  /** Words such as "deposit" or "+ delivery", after which the amount to collect is unknown. */
+  | 'unclearPayment';
 
 export interface Token {
   kind: TokenKind;

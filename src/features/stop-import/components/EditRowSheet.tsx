@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LocationCard } from '@/components/business/LocationCard';
+import { Button, Card, ModalSheet, Notice, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
+import { formatAmount, formatDistance } from '@/utils/format';
+
+import { applyRowForm, getRowFormValues, type RowFormValues } from '../review/editRow';
+import { getPin } from '../review/reviewRows';
+import { describePin, describeProblem, formatLine } from '../review/rowText';
+import { DiscardSheet } from './DiscardSheet';
+import { RowFields } from './RowFields';
+import { RowPinPicker } from './RowPinPicker';
+import type { RowSheetProps } from './rowSheetProps';
+
+export function EditRowSheet({
+  reviewedRow,
+  context,
+  edits,
+  onClose,
+}: RowSheetProps): ReactElement {
+  const { t } = useTranslation('stopImport');
+  const { row } = reviewedRow;
+  const [step, setStep] = useState<'form' | 'map' | 'discard'>('form');
+  const [chosenPin, setChosenPin] = useState(row.pin);
+  const form = useForm<RowFormValues>({ defaultValues: getRowFormValues(row), mode: 'onChange' });
+
+  const formValues = useWatch({
+    control: form.control,
+    compute: (values: RowFormValues) => values,
+  });
+  const previewRow = applyRowForm({ ...row, pin: chosenPin }, formValues, context.pinSources);
+  const pin = getPin(previewRow);
+  const price = pin && context.pricePin(pin);
+  const hasChanges = form.formState.isDirty || chosenPin !== row.pin;
+  // No field can show these two problems.
+  const rowProblem = row.validationErrors.find(
+    (error) => error === 'extra_cells' || error === 'phone_multiple',
+  );
+
+  const saveRow = form.handleSubmit(() => {
+    onClose();
+    edits.saveRows([previewRow]);
+  });
+
+  function removeRow(): void {
+    onClose();
+    edits.removeRows([row]);
+  }
+
+  return (
+    <>
+      <ModalSheet
+        visible={step === 'form'}
+        title={formatLine(t, row)}
+        onClose={hasChanges ? () => setStep('discard') : onClose}
+        footer={
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={t('removeRow')}
+              style={styles.button}
+              onPress={removeRow}
+            />
+            <Button label={t('edit.save')} style={styles.button} onPress={() => saveRow()} />
+          </View>
+        }
+      >
+        {rowProblem && (
+          <Notice
+            tone="warning"
+            title={describeProblem(t, reviewedRow, rowProblem)}
+            message={t(
+              rowProblem === 'phone_multiple' ? 'edit.twoOrdersHint' : 'edit.extraCellsHint',
+            )}
+          />
+        )}
+        {row.sourceText ? (
+          <Card variant="tinted">
+            <Text variant="caption" color="textSecondary">
+              {t('edit.sourceText')}
+            </Text>
+            <Text selectable>{row.sourceText}</Text>
+          </Card>
+        ) : null}
+        <RowFields
+          row={row}
+          form={form}
+          locationCard={
+            <LocationCard
+              point={pin}
+              title={pin ? describePin(t, pin) : undefined}
+              subtitle={
+                price
+                  ? `${formatDistance(price.distanceKm)} · ${formatAmount(price.cost)}`
+                  : undefined
+              }
+              error={pin && !price ? t('problem.outside_zones') : undefined}
+              actionLabel={t('pin.move')}
+              onPress={() => setStep('map')}
+            />
+          }
+        />
+      </ModalSheet>
+      {step === 'map' && (
+        <RowPinPicker
+          row={previewRow}
+          context={context}
+          onConfirm={({ pin: newPin, addressText }) => {
+            setChosenPin(newPin);
+            form.setValue('addressText', addressText, { shouldDirty: true });
+          }}
+          onClose={() => setStep('form')}
+        />
+      )}
+      <DiscardSheet
+        visible={step === 'discard'}
+        onConfirm={onClose}
+        onCancel={() => setStep('form')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});
