@@ -1,4 +1,4 @@
-// Starts the API, Metro for a phone's development client, and the browser preview.
+// Starts the API, the rider simulator, Metro for a development client, and the browser preview.
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -23,6 +23,7 @@ const COMMANDS: ConcurrentlyCommandInput[] = [
     // Every interface, so that a phone on the same network can connect.
     env: { PORT: API_PORT, HOST: process.env.HOST ?? '0.0.0.0' },
   },
+  { name: 'riders', command: 'tsx dev/server/simulate-riders.ts', env: { API_URL } },
   {
     name: 'phone',
     command: `expo start dev/phone --dev-client --scheme soma --port ${METRO_PORT}`,

@@ -16,8 +16,9 @@ import { systemClock } from '../../server/src/time/clock.ts';
 import { formatConnectionHelp } from './connection-help.ts';
 import { addCors } from './cors.ts';
 import { printingMailer } from './printing-mailer.ts';
+import { logOutput } from './log-output.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
-import { seedEmptyDatabase } from './seed.ts';
+import { seedDatabase } from './seed.ts';
 
 const config = readConfig({
   DATABASE_URL: LOCAL_DATABASE_URL,
@@ -33,11 +34,11 @@ try {
 }
 await runMigrations(config.databaseUrl);
 
-const logger = createLogger(config.logLevel);
+const logger = createLogger(config.logLevel, logOutput);
 const pool = createPool(config.databaseUrl, logger);
 const mediaStore = createFileMediaStore(config.mediaDirectory);
 const dependencies = { pool, clock: systemClock, logger, mailer: printingMailer, mediaStore };
-await seedEmptyDatabase(dependencies);
+await seedDatabase(dependencies);
 
 const server = await startHttpServer(addCors(createApp(dependencies, config)), config);
 const realtimeServer = await startRealtimeServer(server, dependencies, config);

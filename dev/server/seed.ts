@@ -6,6 +6,7 @@ import { getCityByName, setCity, setTariff } from '../../server/src/modules/citi
 import { saveVendor, setApproval } from '../../server/src/modules/vendors/service.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
 import { createSampleZones } from './sample-zones.ts';
+import { seedHeroes } from './seed-heroes.ts';
 
 const SAMPLE_CITIES = [
   {
@@ -37,10 +38,12 @@ async function seedVendors(context: ServiceContext): Promise<void> {
   }
 }
 
-/** Leaves a database that has any account untouched, so that a developer's changes survive. */
-export async function seedEmptyDatabase(context: ServiceContext): Promise<void> {
-  const { rowCount } = await context.pool.query('SELECT FROM accounts LIMIT 1');
-  if (rowCount !== 0) return;
-  await seedCities(context);
-  await seedVendors(context);
+/** Adds only the kinds of data that the database lacks, so that a developer's changes survive. */
+export async function seedDatabase(context: ServiceContext): Promise<void> {
+  const { rowCount: accountCount } = await context.pool.query('SELECT FROM accounts LIMIT 1');
+  if (accountCount === 0) {
+    await seedCities(context);
+    await seedVendors(context);
+  }
+  await seedHeroes(context);
 }

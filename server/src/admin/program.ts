@@ -1,6 +1,8 @@
 import { Command } from 'commander';
+import { addBatchCommands } from './batch-commands.ts';
 import { addCityCommands } from './city-commands.ts';
 import type { AdminRuntime } from './command.ts';
+import { addHeroCommands } from './hero-commands.ts';
 import { addImportCommands } from './import-commands.ts';
 import { addVendorCommands } from './vendor-commands.ts';
 
@@ -14,5 +16,7 @@ export function createProgram(runtime: AdminRuntime): Command {
   addVendorCommands(program, runtime);
   addImportCommands(program, runtime);
   addCityCommands(program, runtime);
+  addHeroCommands(program, runtime);
+  addBatchCommands(program, runtime);
   return program;
 }
