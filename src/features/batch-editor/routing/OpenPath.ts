@@ -22,11 +22,15 @@ export function calculateDistance(from: PathNode | undefined, to: PathNode | und
   return Math.sqrt(xOffset * xOffset + yOffset * yOffset);
 }
 
-/** A path with a fixed first node and a free end. Every edit is a reversal, and can be undone. */
+/** A path with a fixed first node and a free end, whose edits can be rolled back. */
 export class OpenPath<Node extends PathNode = PathNode> {
   readonly nodes: Node[];
   length = 0;
-  private uncommittedReversals: [first: number, last: number][] = [];
+  private readonly committedNodes: Node[];
+  private committedLength: number;
+  /** The range of positions edited since the last commit, which bounds the cost of copying. */
+  private firstEditedPosition: number;
+  private lastEditedPosition = 0;
 
   constructor(nodes: Node[]) {
     this.nodes = nodes;
@@ -34,13 +38,31 @@ export class OpenPath<Node extends PathNode = PathNode> {
       node.position = position;
       this.length += calculateDistance(node, nodes[position + 1]);
     });
+    this.committedNodes = [...nodes];
+    this.committedLength = this.length;
+    this.firstEditedPosition = nodes.length;
   }
 
   /** Reverses the nodes from `first` to `last`, inclusive. `first` must be at least 1. */
   reverse(first: number, last: number): void {
     if (first >= last) return;
-    this.applyReversal(first, last);
-    this.uncommittedReversals.push([first, last]);
+    const { nodes } = this;
+    this.length +=
+      calculateDistance(nodes[first - 1], nodes[last]) +
+      calculateDistance(nodes[first], nodes[last + 1]) -
+      calculateDistance(nodes[first - 1], nodes[first]) -
+      calculateDistance(nodes[last], nodes[last + 1]);
+    if (first < this.firstEditedPosition) this.firstEditedPosition = first;
+    if (last > this.lastEditedPosition) this.lastEditedPosition = last;
+
+    for (let left = first, right = last; left < right; left++, right--) {
+      const leftNode = nodes[left] as Node;
+      const rightNode = nodes[right] as Node;
+      nodes[left] = rightNode;
+      nodes[right] = leftNode;
+      rightNode.position = left;
+      leftNode.position = right;
+    }
   }
 
   /** Exchanges the adjacent segments [first, middle) and [middle, last]. */
@@ -51,31 +73,24 @@ export class OpenPath<Node extends PathNode = PathNode> {
   }
 
   commit(): void {
-    this.uncommittedReversals = [];
+    this.copyEditedRange(this.nodes, this.committedNodes);
+    this.committedLength = this.length;
   }
 
   /** Undoes every edit since the last commit. */
   rollBack(): void {
-    for (const [first, last] of this.uncommittedReversals.reverse())
-      this.applyReversal(first, last);
-    this.commit();
+    this.copyEditedRange(this.committedNodes, this.nodes);
+    this.length = this.committedLength;
   }
 
-  private applyReversal(first: number, last: number): void {
-    const { nodes } = this;
-    this.length +=
-      calculateDistance(nodes[first - 1], nodes[last]) +
-      calculateDistance(nodes[first], nodes[last + 1]) -
-      calculateDistance(nodes[first - 1], nodes[first]) -
-      calculateDistance(nodes[last], nodes[last + 1]);
-
-    for (let left = first, right = last; left < right; left++, right--) {
-      const leftNode = nodes[left] as Node;
-      const rightNode = nodes[right] as Node;
-      nodes[left] = rightNode;
-      nodes[right] = leftNode;
-      rightNode.position = left;
-      leftNode.position = right;
+  private copyEditedRange(source: readonly Node[], target: Node[]): void {
+    const { firstEditedPosition, lastEditedPosition } = this;
+    for (let position = firstEditedPosition; position <= lastEditedPosition; position++) {
+      const node = source[position] as Node;
+      target[position] = node;
+      node.position = position;
     }
+    this.firstEditedPosition = this.nodes.length;
+    this.lastEditedPosition = 0;
   }
 }

@@ -9,8 +9,8 @@ import { OpenPath, type PathNode } from './OpenPath';
 import { projectPoint } from './planarGeometry';
 
 const RANDOM_SEED = 20_240_611;
-const ITERATIONS_PER_NODE = 30;
-const MAX_ITERATION_COUNT = 6000;
+const ITERATIONS_PER_NODE = 20;
+const MAX_ITERATION_COUNT = 3500;
 const MAX_SEGMENT_LENGTH = 100;
 /** How much longer than the best path an accepted path may be, in mean edge lengths. */
 const ACCEPTANCE_MARGIN = 2;

@@ -2,11 +2,11 @@ import type { Point } from '@domain/geo';
 
 import { calculateSquaredDistance, projectPoint, type PlanarPoint } from './planarGeometry';
 
-const MAX_REFINEMENT_PASS_COUNT = 8;
-const REFINED_NEIGHBOR_COUNT = 6;
-const CUT_DIRECTIONS: PlanarPoint[] = Array.from({ length: 12 }, (_, index) => ({
-  x: Math.cos((index * Math.PI) / 6),
-  y: Math.sin((index * Math.PI) / 6),
+const MAX_REFINEMENT_PASS_COUNT = 5;
+const NEAREST_GROUP_COUNT = 8;
+const CUT_DIRECTIONS: PlanarPoint[] = Array.from({ length: 8 }, (_, index) => ({
+  x: Math.cos((index * Math.PI) / 4),
+  y: Math.sin((index * Math.PI) / 4),
 }));
 
 interface StopPoint extends PlanarPoint {
@@ -79,8 +79,8 @@ function refineGroups(groups: Group[]): boolean {
   const centroids = groups.map(calculateCentroid);
   let isChanged = false;
   centroids.forEach((centroid, index) => {
-    const otherIndexes = sortIndexesByDistance(centroids, centroid).filter((i) => i !== index);
-    for (const otherIndex of otherIndexes.slice(0, REFINED_NEIGHBOR_COUNT)) {
+    const nearestIndexes = sortIndexesByDistance(centroids, centroid).slice(0, NEAREST_GROUP_COUNT);
+    for (const otherIndex of nearestIndexes.filter((nearestIndex) => nearestIndex > index)) {
       const parts = recutPair(groups[index] ?? [], groups[otherIndex] ?? []);
       if (!parts) continue;
       [groups[index], groups[otherIndex]] = parts;

@@ -23,6 +23,7 @@ const LINK_PART = [
   String.raw`[^\s<>|,;]`,
   String.raw`,(?=[+%]|-?\d\.\d|-?\d+\.\d{3}|[\d.]+[a-z]\b|0\b)`,
   String.raw`,(?<=[=@:]\d{1,2}\.\d{1,15},) (?=-?\d\.\d)`,
+  String.raw`,(?=[^\s|;]{1,120}&[a-z]+=)`,
   ';(?=[a-z]+=)',
 ].join('|');
 

@@ -52,6 +52,7 @@ describe('parseLocationText', () => {
     'https://www.google.com/maps/search/?api=1&query=5.6393%2C-0.1625',
     'https://www.google.com.gh/maps/@5.6393,-0.1625,17z',
     'https://maps.apple.com/?ll=5.6393,-0.1625&q=Dropped%20Pin',
+    'https://maps.apple.com/?address=Legon,Accra&ll=5.6393,-0.1625',
     'https://waze.com/ul?ll=5.6393%2C-0.1625&navigate=yes',
     'https://www.openstreetmap.org/#map=17/5.6393/-0.1625',
     'geo:5.6393,-0.1625;u=35',

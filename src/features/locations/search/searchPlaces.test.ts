@@ -13,6 +13,7 @@ function createPlace(name, category, lat = 5.6) {
 describe('searchPlaces', () => {
   it.each([
     ['a prefix', 'danso', 'Dansoman'],
+    ['the first letter of a second word', 'north k', 'North Kaneshie'],
     ['a prefix that is also a stop word', 'of', 'Ofankor'],
     ['another word order', 'legon east', 'East Legon'],
     ['joined words', 'eastlegon', 'East Legon'],

@@ -1,7 +1,7 @@
 import { calculateHaversineKm } from '@domain/geo';
 
 import { getCanonicalWord, isDistinctiveWord, splitWords } from './normalization';
-import { calculateProminence } from './prominence';
+import { calculateProminence, isMajorPlace } from './prominence';
 import type { Place, PlaceEntry, PlaceIndex } from './types';
 import { CONNECTOR_WORDS, isCommonWord, STOP_WORDS } from './vocabulary';
 
@@ -62,15 +62,24 @@ function createTranspositions(text: string): string[] {
   );
 }
 
+function findMajorEntriesByInitial(index: PlaceIndex, initial: string): PlaceEntry[] {
+  return index.entries.filter((entry) => entry.keys[0]?.[0] === initial && isMajorPlace(entry));
+}
+
 function* findTermMatches(
-  { entriesByTerm }: PlaceIndex,
+  index: PlaceIndex,
   term: QueryTerm,
   isLastTerm: boolean,
 ): Generator<[entries: readonly PlaceEntry[], quality: number]> {
+  const { entriesByTerm } = index;
   const { text, typedText } = term;
   yield [entriesByTerm.get(text) ?? [], QUALITY.exact];
 
-  if (isLastTerm || (typedText.length >= MIN_INNER_PREFIX_LENGTH && !isCommonWord(text))) {
+  if (typedText.length === 1) {
+    // One letter starts thousands of words, too many to rank on a keystroke.
+    const isWholeQuery = isLastTerm && term.start === 0;
+    if (isWholeQuery) yield [findMajorEntriesByInitial(index, typedText), QUALITY.prefix];
+  } else if (isLastTerm || (typedText.length >= MIN_INNER_PREFIX_LENGTH && !isCommonWord(text))) {
     for (const entries of entriesByTerm.atPrefix(typedText).values()) {
       yield [entries, QUALITY.prefix];
     }
