@@ -1,5 +1,8 @@
 import type { PlanarPoint } from './planarGeometry';
 
+// Read once: an interpreter would look up the global on each call in the innermost loop.
+const { sqrt } = Math;
+
 export interface PathNode extends PlanarPoint {
   /** The node's current index in the path. */
   position: number;
@@ -19,7 +22,7 @@ export function calculateDistance(from: PathNode | undefined, to: PathNode | und
   if (!from || !to) return 0;
   const xOffset = from.x - to.x;
   const yOffset = from.y - to.y;
-  return Math.sqrt(xOffset * xOffset + yOffset * yOffset);
+  return sqrt(xOffset * xOffset + yOffset * yOffset);
 }
 
 /** A path with a fixed first node and a free end, whose edits can be rolled back. */
