@@ -1,7 +1,8 @@
 // Exports the production bundles, and fails if one contains development code.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { RELEASE_ENVIRONMENT } from './releaseEnvironment';
@@ -24,7 +25,13 @@ function exportBundles(): void {
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(hasBytecodeCompiler ? [] : ['--no-bytecode']),
   ];
-  execFileSync('npx', ['expo', ...expoArguments], { env: RELEASE_ENVIRONMENT, stdio: 'inherit' });
+  // Metro caches inlined variables under TMPDIR. A real export must not reuse the example address.
+  const cacheDirectory = path.join(tmpdir(), 'soma-check-bundles');
+  mkdirSync(cacheDirectory, { recursive: true });
+  execFileSync('npx', ['expo', ...expoArguments], {
+    env: { ...RELEASE_ENVIRONMENT, TMPDIR: cacheDirectory },
+    stdio: 'inherit',
+  });
 }
 
 function readOutputJson<T>(relativePath: string): T {
