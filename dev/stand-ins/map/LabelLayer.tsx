@@ -18,6 +18,8 @@ const LANDMARKS = PLACES.filter((place) => place.category !== 'neighbourhood');
 const NEIGHBOURHOOD_PIXELS_PER_DEGREE = 900;
 const LANDMARK_PIXELS_PER_DEGREE = 12_000;
 const FONT_SIZE = 11;
+/** Keeps a place's name readable under a pin at that place. */
+const PIN_CLEARANCE = 18;
 const CHARACTER_WIDTH = 6;
 const MIN_GAP: Pixel = { x: 28, y: 44 };
 
@@ -57,7 +59,7 @@ export const LabelLayer = memo(function LabelLayer(props: { viewport: Viewport }
         <Text
           key={`${name}:${x}`}
           x={x}
-          y={y}
+          y={y + PIN_CLEARANCE}
           fill={map.label}
           fontFamily={fontFamilies.medium}
           fontSize={FONT_SIZE}

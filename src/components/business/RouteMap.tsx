@@ -48,7 +48,7 @@ const RouteLayer = memo(function RouteLayer(props: RouteLayerProps): ReactElemen
     <>
       <MapView
         bounds={bounds}
-        padding={calculateRoutePadding(bounds, overlaySize)}
+        padding={calculateRoutePadding({ bounds, stopCount }, overlaySize)}
         pickup={pickup}
         markers={markers}
         routes={routes}

@@ -86,12 +86,16 @@ describe('calculateRoutePadding', () => {
   it('fits a tall route beside the overlay', () => {
     const bounds = { minLat: 5.5, maxLat: 5.7, minLng: -0.2, maxLng: -0.1 };
 
-    expect(calculateRoutePadding(bounds, overlay).left).toBeGreaterThan(overlay.width);
+    expect(calculateRoutePadding({ bounds, stopCount: 5 }, overlay).left).toBeGreaterThan(
+      overlay.width,
+    );
   });
 
   it('fits a wide route above the overlay', () => {
     const bounds = { minLat: 5.6, maxLat: 5.62, minLng: -0.3, maxLng: 0 };
 
-    expect(calculateRoutePadding(bounds, overlay).bottom).toBeGreaterThan(overlay.height);
+    expect(calculateRoutePadding({ bounds, stopCount: 5 }, overlay).bottom).toBeGreaterThan(
+      overlay.height,
+    );
   });
 });

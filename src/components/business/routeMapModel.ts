@@ -36,27 +36,30 @@ export const MAX_MARKER_COUNT = 50;
 /** With more stops the dotted line covers the map and is slow to draw. */
 export const MAX_ROUTE_STOP_COUNT = 200;
 
-const SAMPLING_GRID_SIZE = Math.floor(Math.sqrt(MAX_MARKER_COUNT));
+/** How many marker widths fit in the map's padded area, on a phone at the default height. */
+const MARKER_CAPACITY = { rowCount: 3.5, columnCount: 10 };
 const MIN_SPAN_KM = 1.5;
 const EDGE_PADDING = 24;
+/** Room for the note that only some stops are shown. */
+const SAMPLE_NOTE_PADDING = 20;
 
-function getGridIndex(value: number, min: number, max: number): number {
-  const gridIndex = Math.floor(((value - min) / (max - min)) * SAMPLING_GRID_SIZE);
-  return Math.min(SAMPLING_GRID_SIZE - 1, gridIndex);
-}
-
-/** Keeps one stop per grid cell, so that no area disappears: a failed stop, or else the first. */
+/** Keeps stops that are a marker's width apart, so that no area disappears. Failed ones go first. */
 function sampleStops(stops: IndexedStop[], bounds: Bounds): IndexedStop[] {
   if (stops.length <= MAX_MARKER_COUNT) return stops;
-  const stopsByCell = new Map<number, IndexedStop>();
-  for (const candidate of stops) {
-    const row = getGridIndex(candidate.stop.lat, bounds.minLat, bounds.maxLat);
-    const column = getGridIndex(candidate.stop.lng, bounds.minLng, bounds.maxLng);
-    const cell = row * SAMPLING_GRID_SIZE + column;
-    if (!stopsByCell.has(cell) || candidate.stop.tone === 'danger')
-      stopsByCell.set(cell, candidate);
+  const minSpacing = Math.max(
+    (bounds.maxLat - bounds.minLat) / MARKER_CAPACITY.rowCount,
+    (bounds.maxLng - bounds.minLng) / MARKER_CAPACITY.columnCount,
+  );
+  const failedStops = stops.filter(({ stop }) => stop.tone === 'danger');
+  const sample: IndexedStop[] = [];
+  for (const candidate of [...failedStops, ...stops]) {
+    const { lat, lng } = candidate.stop;
+    const isCovered = sample.some(
+      ({ stop }) => Math.hypot(stop.lat - lat, stop.lng - lng) < minSpacing,
+    );
+    if (!isCovered) sample.push(candidate);
   }
-  return [...stopsByCell.values()];
+  return sample.slice(0, MAX_MARKER_COUNT);
 }
 
 /** One group's markers show the stops' sequence numbers; several groups' show the group number. */
@@ -88,10 +91,13 @@ export function createRouteMapModel(
 }
 
 /** Fits a tall route beside the overlay, which is at the bottom left, and a wide route above it. */
-export function calculateRoutePadding(bounds: Bounds, overlay: OverlaySize | null): MapPadding {
+export function calculateRoutePadding(
+  { bounds, stopCount }: Pick<RouteMapModel, 'bounds' | 'stopCount'>,
+  overlay: OverlaySize | null,
+): MapPadding {
   const isTall = (bounds.maxLat - bounds.minLat) * 2 > bounds.maxLng - bounds.minLng;
   return {
-    top: EDGE_PADDING,
+    top: EDGE_PADDING + (stopCount > MAX_MARKER_COUNT ? SAMPLE_NOTE_PADDING : 0),
     right: EDGE_PADDING,
     bottom: EDGE_PADDING + (overlay && !isTall ? overlay.height : 0),
     left: EDGE_PADDING + (overlay && isTall ? overlay.width : 0),

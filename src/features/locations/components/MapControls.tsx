@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton, Notice, Text } from '@/components/ui';
-import { shadows, sizes, spacing } from '@/design-system';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-
-import type { LocationFailure } from '../hooks/useCurrentLocation';
+import { Button, IconButton, Text } from '@/components/ui';
+import { sizes, spacing } from '@/design-system';
 
 interface MapControlsProps {
   isLocating: boolean;
-  locationFailure: LocationFailure | null;
   attribution: string | null;
   cityName: string;
   onLocate: () => void;
@@ -20,25 +16,11 @@ interface MapControlsProps {
 
 /** Floats above the panel, clear of the map provider's logo at the left. */
 export function MapControls(props: MapControlsProps): ReactElement {
-  const { isLocating, locationFailure, attribution, cityName, onLocate, onShowCity } = props;
+  const { isLocating, attribution, cityName, onLocate, onShowCity } = props;
   const { t } = useTranslation('locations');
-  const failureMessage = locationFailure ? t(`currentLocation.${locationFailure}`) : undefined;
-  const settingsAction = {
-    label: t('currentLocation.openSettings'),
-    onPress: () => void Linking.openSettings(),
-  };
-  useAnnouncement(failureMessage);
 
   return (
     <View style={styles.container}>
-      {failureMessage && (
-        <Notice
-          tone="warning"
-          message={failureMessage}
-          action={locationFailure === 'blocked' ? settingsAction : undefined}
-          style={styles.notice}
-        />
-      )}
       <View style={styles.buttons}>
         {onShowCity && (
           <Button
@@ -79,7 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenPadding,
     pointerEvents: 'box-none',
   },
-  notice: { width: '84%', marginBottom: spacing.md, boxShadow: shadows.floating },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '84%' },
   showCity: { flexShrink: 1 },
   attribution: { maxWidth: '72%', height: 20, fontSize: 10, lineHeight: 20 },

@@ -13,6 +13,7 @@ import { useSuggestions } from '../hooks/useSuggestions';
 import type { PickerArea } from '../pickerArea';
 import { selectPoint, type PickedLocation, type PinSelection } from '../pinSelection';
 import { selectFirstSuggestion } from '../suggestions';
+import { LocationFailureNotice } from './LocationFailureNotice';
 import { MapControls } from './MapControls';
 import { PickerTopBar } from './PickerTopBar';
 import { SelectionPanel } from './SelectionPanel';
@@ -115,7 +116,6 @@ export function PickerMap({ area, ref, ...options }: PickerMapProps): ReactEleme
         </View>
         <MapControls
           isLocating={pin.isLocating}
-          locationFailure={pin.locationFailure}
           attribution={places.attribution}
           cityName={city.name}
           onLocate={chooseCurrentLocation}
@@ -134,6 +134,9 @@ export function PickerMap({ area, ref, ...options }: PickerMapProps): ReactEleme
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         />
       </View>
+      {pin.locationFailure && !search.isOpen && (
+        <LocationFailureNotice failure={pin.locationFailure} />
+      )}
       {search.isOpen && (
         <SuggestionList
           suggestions={suggestions}

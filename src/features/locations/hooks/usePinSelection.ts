@@ -8,8 +8,8 @@ import { selectPoint, type PinSelection } from '../pinSelection';
 import { useCurrentLocation, type LocationFailure } from './useCurrentLocation';
 
 const CITY_SPAN_KM = 12;
-const NEIGHBOURHOOD_SPAN_KM = 4;
-const PIN_SPAN_KM = 2;
+const NEIGHBOURHOOD_SPAN_KM = 5;
+const PIN_SPAN_KM = 2.5;
 
 interface PinSelectionOptions {
   initialSelection: PinSelection | null;

@@ -124,3 +124,12 @@ it('indexes the downloaded list when the file cannot be written', async () => {
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
+
+it('does not save a response that is not a place list', async () => {
+  const files = { ...createFiles(), writeCacheFile: jest.fn() };
+  const { loader } = createLoader({ files, downloadPlaceList: async () => ({ etag: '"2"' }) });
+
+  await loader.load(true);
+
+  expect(files.writeCacheFile).not.toHaveBeenCalled();
+});

@@ -57,16 +57,14 @@ export function createPlaceIndexLoader(sources: PlaceIndexSources): PlaceIndexLo
 
   async function revalidatePlaceList(): Promise<void> {
     if (Date.now() - validatedAtMs < PLACE_LIST_FRESH_MS) return;
-    let placeList: VersionedPlaceList | null;
     try {
-      placeList = await downloadPlaceList(etag);
+      const placeList = await downloadPlaceList(etag);
+      await indexPlaceList(placeList);
+      validatedAtMs = Date.now();
+      if (placeList) await writePlaceListFile(files, cityId, placeList);
     } catch {
-      // Search works with the places already indexed, and the next `load` tries again.
-      return;
+      // After a failed download or write, search works with the places that are indexed.
     }
-    validatedAtMs = Date.now();
-    if (placeList) await writePlaceListFile(files, cityId, placeList);
-    await indexPlaceList(placeList);
   }
 
   function load(isOnline: boolean): Promise<void> {

@@ -30,9 +30,5 @@ export async function writePlaceListFile(
   cityId: string,
   placeList: VersionedPlaceList,
 ): Promise<void> {
-  try {
-    await files.writeCacheFile(getFileName(cityId), JSON.stringify(placeList));
-  } catch {
-    // The file is only a cache: on a full disk, the next launch downloads the list again.
-  }
+  await files.writeCacheFile(getFileName(cityId), JSON.stringify(placeList));
 }

@@ -13,5 +13,5 @@ export function getZoneStyle(colors: MapColors, isHighlighted: boolean): ZoneSty
         strokeColor: colors.selectedZoneStroke,
         strokeWidth: 1.5,
       }
-    : { fillColor: colors.zoneFill, strokeColor: colors.zoneStroke, strokeWidth: 1 };
+    : { fillColor: colors.zoneFill, strokeColor: colors.zoneStroke, strokeWidth: 0.75 };
 }
