@@ -1,7 +1,7 @@
 import { draftActions, getStopFields, hasUnsyncedContent } from '@/store/slices/drafts';
 import { openServerDraft, refreshDraft } from '@/store/sync';
 
-import { createRandom } from '../../bench/harness/random';
+import { createRandom } from '@/utils/createRandom';
 import { Account } from './support/Account';
 import { Phone } from './support/Phone';
 
