@@ -37,6 +37,9 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   link: 'primary',
 };
 
+/** A link has no padding, so that it aligns with text. This widens a short one to a full target. */
+const LINK_HIT_SLOP = { left: spacing.md, right: spacing.md };
+
 export function Button({
   label,
   variant = 'primary',
@@ -56,6 +59,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={loading}
+      hitSlop={variant === 'link' ? LINK_HIT_SLOP : undefined}
       disabled={Boolean(disabled) || loading}
       style={[
         styles.base,
@@ -96,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tinted: { backgroundColor: colors.surfaceTinted },
   danger: { backgroundColor: tones.danger.foreground },
-  link: { minWidth: sizes.touchTarget, paddingHorizontal: 0, gap: spacing.xs },
+  link: { paddingHorizontal: 0, gap: spacing.xs },
   disabled: { backgroundColor: colors.surfaceDisabled, borderColor: colors.surfaceDisabled },
   floating: { borderRadius: radii.full, paddingHorizontal: 20, boxShadow: shadows.floating },
   label: { flexShrink: 1 },

@@ -35,7 +35,6 @@ export const auth = {
       label: 'Code',
       hint: '{{length}} digits.',
       invalid: 'Enter the {{length}} digits from the email.',
-      refused: 'That code is wrong or has expired. Check it, or send a new one.',
       action: 'Continue',
       resend: 'Send a new code',
       resendCountdown: 'Send a new code in {{seconds}} s',

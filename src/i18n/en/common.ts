@@ -10,6 +10,7 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   loadFailed: 'This didn’t load',
+  linkFailed: 'No app on this phone can open that.',
   photoFailed: 'The photo didn’t load',
   offlineBanner: 'You’re offline. Drafts are saved on this phone.',
   showText: 'Show',

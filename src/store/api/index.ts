@@ -1,27 +1,36 @@
-import { generatedApi, type BatchPage, type ListBatchesApiArg } from './endpoints.generated';
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import {
+  generatedApi,
+  type BatchPage,
+  type ListBatchesApiArg,
+  type Vendor,
+} from './endpoints.generated';
+import { createPhotoUploadRequest } from './photoUpload';
 
 export type * from './endpoints.generated';
 export { toApiError, type ApiError } from './apiError';
 
 export type BatchFilter = Omit<ListBatchesApiArg, 'cursor'>;
 
+async function storeReturnedVendor(
+  _input: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Vendor }> },
+): Promise<void> {
+  const response = await queryFulfilled.catch(() => null);
+  if (!response) return;
+  const entry = { endpointName: 'getVendor', arg: undefined, value: response.data } as const;
+  dispatch(generatedApi.util.upsertQueryEntries([entry]));
+}
+
 /** The generated endpoints, with their cache tags. */
 export const api = generatedApi
   .enhanceEndpoints({
     endpoints: {
       getVendor: { providesTags: ['Vendor'] },
-      saveVendor: {
-        async onQueryStarted(_input, { dispatch, queryFulfilled }) {
-          const response = await queryFulfilled.catch(() => null);
-          if (!response) return;
-          const value = response.data;
-          dispatch(
-            generatedApi.util.upsertQueryEntries([
-              { endpointName: 'getVendor', arg: undefined, value },
-            ]),
-          );
-        },
-      },
+      saveVendor: { onQueryStarted: storeReturnedVendor },
+      saveVendorPhoto: { query: createPhotoUploadRequest, onQueryStarted: storeReturnedVendor },
+      deleteVendorPhoto: { onQueryStarted: storeReturnedVendor },
       listCities: { providesTags: ['ServiceArea'] },
       listZones: { providesTags: ['ServiceArea'] },
       getTariff: { providesTags: ['ServiceArea'] },

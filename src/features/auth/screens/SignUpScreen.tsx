@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormTextField, Notice } from '@/components/ui';
+import { config } from '@/config';
 import { useFieldRules } from '@/hooks/useFieldRules';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { useSignUpMutation } from '@/store/api';
 
 import { AuthFrame } from '../components/AuthFrame';
@@ -16,6 +18,8 @@ export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
   const rules = useFieldRules();
+  const openLink = useOpenLink();
+  const { privacyPolicyUrl } = config;
   const [signUp] = useSignUpMutation();
   const { form, submitForm } = useCredentialsForm((signUpInput) =>
     signUp({ signUpInput }).unwrap(),
@@ -50,6 +54,15 @@ export function SignUpScreen(): ReactElement {
         actionLabel={t('signUp.switchAction')}
         onPress={() => router.dismissTo('/sign-in')}
       />
+      {privacyPolicyUrl ? (
+        <Button
+          role="link"
+          variant="link"
+          icon="lock-closed-outline"
+          label={t('signUp.privacyPolicy')}
+          onPress={() => openLink(privacyPolicyUrl)}
+        />
+      ) : null}
     </AuthFrame>
   );
 }

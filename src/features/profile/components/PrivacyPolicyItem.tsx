@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListItem } from '@/components/ui';
-
-import { useOpenLink } from '../hooks/useOpenLink';
+import { useOpenLink } from '@/hooks/useOpenLink';
 
 export function PrivacyPolicyItem({ url }: { url: string }): ReactElement {
   const { t } = useTranslation('profile');

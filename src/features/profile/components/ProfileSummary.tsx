@@ -7,6 +7,7 @@ import { ApprovalBadge } from '@/components/business/ApprovalBadge';
 import { LocationCard } from '@/components/business/LocationCard';
 import { Avatar, ListItem, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
+import { useProtectedImageSource } from '@/hooks/useProtectedImageSource';
 import type { Vendor } from '@/store/api';
 import { formatCoordinates, formatInternationalPhoneNumber } from '@/utils/format';
 
@@ -17,6 +18,7 @@ import { ListSection } from './ListSection';
 export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {
   const { t } = useTranslation('profile');
   const router = useRouter();
+  const photoSource = useProtectedImageSource('/vendor/photo', vendor.photoKey);
   const pickup = { lat: vendor.pickupLat, lng: vendor.pickupLng };
 
   function editField(field: keyof ProfileValues): void {
@@ -26,7 +28,7 @@ export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {
   return (
     <>
       <View style={styles.identity}>
-        <Avatar name={vendor.businessName} size={64} variant="primary" />
+        <Avatar name={vendor.businessName} size={64} variant="primary" source={photoSource} />
         <View style={styles.labels}>
           <Text variant="title">{vendor.businessName}</Text>
           <View style={styles.details}>
@@ -60,6 +62,12 @@ export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {
           title={t('phone')}
           value={formatInternationalPhoneNumber(vendor.contactPhone)}
           onPress={() => editField('contactPhone')}
+        />
+        <ListItem
+          icon="image-outline"
+          title={t('photo.title')}
+          value={t(vendor.photoKey ? 'photo.added' : 'photo.add')}
+          onPress={() => router.push('/profile/photo')}
         />
       </ListSection>
     </>

@@ -7,13 +7,13 @@ import { Header, Screen } from '@/components/layout';
 import { ListItem, Logo, Text } from '@/components/ui';
 import { config } from '@/config';
 import { spacing } from '@/design-system';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { formatInternationalPhoneNumber } from '@/utils/format';
 
 import { ListSection } from '../components/ListSection';
 import { PlaceAttribution } from '../components/PlaceAttribution';
 import { PrivacyPolicyItem } from '../components/PrivacyPolicyItem';
 import { SettingsPage } from '../components/SettingsPage';
-import { useOpenLink } from '../hooks/useOpenLink';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);

@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
 import { Header, Screen } from '@/components/layout';
 import { Button, ErrorView, ListItem } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useGetVendorQuery } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppearance } from '@/store/slices/preferencesSlice';
@@ -22,13 +23,7 @@ export function ProfileScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const appearance = useAppSelector(selectAppearance);
   const { data: vendor, isError, error, refetch } = useGetVendorQuery();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshVendor(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(refetch);
 
   return (
     <Screen hasTabBar>
@@ -41,11 +36,7 @@ export function ProfileScreen(): ReactElement {
           )
         }
       />
-      <SettingsPage
-        refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={() => void refreshVendor()} />
-        }
-      >
+      <SettingsPage refreshControl={<RefreshControl {...refreshProps} />}>
         {vendor && <ProfileSummary vendor={vendor} />}
         {!vendor && !isError && <ProfileSummarySkeleton />}
         {!vendor && isError && (

@@ -1,9 +1,10 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScrollView, Header, Screen } from '@/components/layout';
-import { Card, ErrorView, Stepper, Text } from '@/components/ui';
+import { Button, Card, ErrorView, Stepper, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListCitiesQuery, type City } from '@/store/api';
 
@@ -43,6 +44,7 @@ export function ProfileSetupScreen(): ReactElement {
 /** The root layout leaves this screen once the vendor exists. */
 function SetupForm({ cities }: { cities: City[] }): ReactElement {
   const { t } = useTranslation('profile');
+  const router = useRouter();
   const form = useForm<ProfileValues>({ defaultValues: EMPTY_PROFILE_VALUES });
   const { saveProfile, isSaving, isSaved } = useSaveProfile(form);
 
@@ -61,6 +63,11 @@ function SetupForm({ cities }: { cities: City[] }): ReactElement {
           />
         </Card>
         <ProfileFields form={form} cities={cities} />
+        <Button
+          variant="link"
+          label={t('setup.deleteAccount')}
+          onPress={() => router.push('/profile-setup/delete-account')}
+        />
       </FormScrollView>
       <SaveProfileBar
         control={form.control}

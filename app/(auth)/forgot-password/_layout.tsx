@@ -1,0 +1,1 @@
+export { PasswordResetFlow as default } from '@/features/auth';

@@ -1,0 +1,1 @@
+export { ResetCodeScreen as default } from '@/features/auth';

@@ -1,0 +1,1 @@
+export { ShopfrontPhotoScreen as default } from '@/features/profile';
