@@ -19,7 +19,7 @@ const EXPO_ENVIRONMENT = { APP_VARIANT: 'development', EXPO_OFFLINE: '1' };
 const COMMANDS: ConcurrentlyCommandInput[] = [
   {
     name: 'api',
-    command: 'tsx dev/server/main.ts',
+    command: 'tsx dev/server/main.ts --sample-history',
     // Every interface, so that a phone on the same network can connect.
     env: { PORT: API_PORT, HOST: process.env.HOST ?? '0.0.0.0' },
   },

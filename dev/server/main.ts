@@ -18,6 +18,7 @@ import { addCors } from './cors.ts';
 import { printingMailer } from './printing-mailer.ts';
 import { logOutput } from './log-output.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
+import { seedHistory } from './seed-history.ts';
 import { seedDatabase } from './seed.ts';
 
 const config = readConfig({
@@ -39,6 +40,7 @@ const pool = createPool(config.databaseUrl, logger);
 const mediaStore = createFileMediaStore(config.mediaDirectory);
 const dependencies = { pool, clock: systemClock, logger, mailer: printingMailer, mediaStore };
 await seedDatabase(dependencies);
+if (process.argv.includes('--sample-history')) await seedHistory(dependencies);
 
 const server = await startHttpServer(addCors(createApp(dependencies, config)), config);
 const realtimeServer = await startRealtimeServer(server, dependencies, config);
