@@ -3,6 +3,7 @@ const INVISIBLE_CHARACTERS =
   /[\0-\b\x0e-\x1f\x7f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
 /** Half of an emoji, as a cut-off copy leaves it. The server refuses such text. */
 const LONE_SURROGATES = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+const CODE_FENCE = /^```[a-z]*$/gm;
 const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const EDGE_PUNCTUATION = ' ,;:|/=-–—•·';
 
@@ -14,6 +15,7 @@ export function normalizeListText(text: string): string {
     .replace(LONE_SURROGATES, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(LINE_BREAKS, '\n')
+    .replace(CODE_FENCE, '')
     .normalize('NFC');
 }
 

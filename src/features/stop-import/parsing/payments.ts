@@ -7,7 +7,9 @@ const NUMBER = '\\d+(?:[.,]\\d+)*';
 const CURRENCY = `(?:${CURRENCY_PATTERN}|\\$|usd)`;
 /** "50k" is captured whole, so that it is refused instead of read as 50. */
 const PREFIXED_AMOUNT = `(?<![a-z])${CURRENCY}\\.? ?-?(?:\\d{1,2} \\d{3}(?:[.,]\\d\\d?)?(?!\\d)|${NUMBER})(?:k\\b|${CURRENCY}(?![a-z]))?`;
-const SUFFIXED_AMOUNT = `(?<![a-z\\d]|\\d[.,])${NUMBER} ?${CURRENCY}(?![a-z]| ?[₵¢]|\\.? ?\\d)`;
+/** Between two numbers, "cedis" and an attached "gh" belong to the first: "120 cedis 2 packs". */
+const CURRENCY_SUFFIX = `(?: ?(?:ghana )?cedis?\\b|${CURRENCY}(?![a-z\\d₵¢])| ${CURRENCY}(?![a-z]| ?[₵¢]|\\.? ?\\d))`;
+const SUFFIXED_AMOUNT = `(?<![a-z\\d]|\\d[.,])${NUMBER}${CURRENCY_SUFFIX}`;
 const MARKED_AMOUNT = `(?:${PREFIXED_AMOUNT}|${SUFFIXED_AMOUNT})`;
 const ANY_AMOUNT = `(?:${MARKED_AMOUNT}|${NUMBER}(?![a-z\\d]))`;
 

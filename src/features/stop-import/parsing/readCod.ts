@@ -60,6 +60,13 @@ function mayBeHouseNumber(tokens: readonly Token[], number: Token): boolean {
   return number.kind === 'number' && next?.kind === 'address' && startsWithStreet(next.text);
 }
 
+/** In "Osu 120 GHS 2 packs" the currency may belong to the number before it. */
+function mayBeSuffixedCurrency(tokens: readonly Token[], amount: Token): boolean {
+  const previous = tokens[tokens.indexOf(amount) - 1];
+  const isSpacedPrefix = /^\D+ \d/.test(amount.text);
+  return isSpacedPrefix && previous?.kind === 'address' && findUnclaimedNumber(previous.text) !== null;
+}
+
 /** In a chat, "Total" may sum the whole list, so it must be the sum of the row's other figures. */
 function isOwnTotal(tokens: readonly Token[], total: number): boolean {
   const prices = filterTokens(tokens, 'number', 'amount', 'fee').map(
@@ -72,7 +79,7 @@ function isOwnTotal(tokens: readonly Token[], total: number): boolean {
 function isDoubtfulInChat(tokens: readonly Token[], token: Token, amount: number): boolean {
   if (token.kind === 'total') return !isOwnTotal(tokens, amount);
   if (token.kind === 'due' || hasToken(tokens, 'paid')) return false;
-  return hasToken(tokens, 'fee') || mayBeHouseNumber(tokens, token);
+  return hasToken(tokens, 'fee') || mayBeHouseNumber(tokens, token) || mayBeSuffixedCurrency(tokens, token);
 }
 
 function selectAmountTokens(tokens: readonly Token[]): Token[] {
