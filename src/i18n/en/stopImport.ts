@@ -166,6 +166,7 @@ export const stopImport = {
     collectAll: 'Yes, in all {{total}} rows like this',
     collectAllDescription: 'The number that ends each address becomes its cash to collect.',
     keep: 'No, it’s part of the address',
+    keepAll: 'No, in all {{total}} rows like this',
     edit: 'Edit this row',
   },
   place: {

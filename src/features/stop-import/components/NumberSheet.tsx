@@ -24,6 +24,11 @@ export function NumberSheet(props: RowSheetProps): ReactElement {
     onPress: () =>
       edits.saveRows(similarRows.map((other) => moveNumberToAmount(other.row, context.pinSources))),
   };
+  const keepAll: SheetAction = {
+    icon: 'list-outline',
+    label: t('number.keepAll', { total: formatCount(similarRows.length) }),
+    onPress: () => edits.saveRows(similarRows.map((other) => keepNumberInAddress(other.row))),
+  };
   const actions: SheetAction[] = [
     {
       icon: 'cash-outline',
@@ -38,6 +43,7 @@ export function NumberSheet(props: RowSheetProps): ReactElement {
       description: row.addressText,
       onPress: () => edits.saveRows([keepNumberInAddress(row)]),
     },
+    ...(similarRows.length > 1 ? [keepAll] : []),
     { icon: 'create-outline', label: t('number.edit'), onPress: () => onOpen('edit') },
   ];
 

@@ -40,7 +40,7 @@ function findUnclaimedNumber(addressPart: string): string | null {
 }
 
 /** With no amount in a field of its own, looks for one inside the other fields. */
-function readMissingAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
+function readMissingAmount(tokens: readonly Token[]): CodReading {
   if (hasToken(tokens, 'unclearPayment')) return createAmbiguityError(tokens);
   if (hasToken(tokens, 'unpaid')) return createError('amount_missing', '');
   if (hasToken(tokens, 'paid')) return createReading('paid');
@@ -49,7 +49,7 @@ function readMissingAmount(tokens: readonly Token[], isTableRow: boolean): CodRe
   const markedAmount = findMarkedAmount(freeText);
   if (markedAmount) return createError('amount_ambiguous', markedAmount);
 
-  const addressParts = isTableRow ? [] : filterTokens(tokens, 'address');
+  const addressParts = filterTokens(tokens, 'address');
   const number = addressParts.map(({ text }) => findUnclaimedNumber(text)).find(Boolean);
   return number ? createError('amount_in_address', number) : createReading('missing');
 }
@@ -60,11 +60,13 @@ function mayBeHouseNumber(tokens: readonly Token[], number: Token): boolean {
   return number.kind === 'number' && next?.kind === 'address' && startsWithStreet(next.text);
 }
 
-/** In "Osu 120 GHS 2 packs" the currency may belong to the number before it. */
-function mayBeSuffixedCurrency(tokens: readonly Token[], amount: Token): boolean {
+/** The amount may begin with the address's last number: "Osu 120 GHS 2 packs", "Osu 1 200gh". */
+function mayStartInAddress(tokens: readonly Token[], amount: Token): boolean {
   const previous = tokens[tokens.indexOf(amount) - 1];
-  const isSpacedPrefix = /^\D+ \d/.test(amount.text);
-  return isSpacedPrefix && previous?.kind === 'address' && findUnclaimedNumber(previous.text) !== null;
+  const mayContinueNumber = amount.kind === 'amount' && /^\D+ \d|^\d{3}(?!\d)/.test(amount.text);
+  return (
+    mayContinueNumber && previous?.kind === 'address' && findUnclaimedNumber(previous.text) !== null
+  );
 }
 
 /** In a chat, "Total" may sum the whole list, so it must be the sum of the row's other figures. */
@@ -79,7 +81,9 @@ function isOwnTotal(tokens: readonly Token[], total: number): boolean {
 function isDoubtfulInChat(tokens: readonly Token[], token: Token, amount: number): boolean {
   if (token.kind === 'total') return !isOwnTotal(tokens, amount);
   if (token.kind === 'due' || hasToken(tokens, 'paid')) return false;
-  return hasToken(tokens, 'fee') || mayBeHouseNumber(tokens, token) || mayBeSuffixedCurrency(tokens, token);
+  return (
+    hasToken(tokens, 'fee') || mayBeHouseNumber(tokens, token) || mayStartInAddress(tokens, token)
+  );
 }
 
 function selectAmountTokens(tokens: readonly Token[]): Token[] {
@@ -90,7 +94,7 @@ function selectAmountTokens(tokens: readonly Token[]): Token[] {
 
 export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReading {
   const [token, ...competingTokens] = selectAmountTokens(tokens);
-  if (!token) return readMissingAmount(tokens, isTableRow);
+  if (!token) return readMissingAmount(tokens);
   if (competingTokens.length > 0) return createAmbiguityError(tokens);
 
   const amount = parseCodAmount(token.text);

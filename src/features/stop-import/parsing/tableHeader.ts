@@ -10,6 +10,25 @@ const MAIN_KINDS: LabelKind[] = ['name', 'phone', 'address', 'location', 'amount
 /** As a header these mean a row number or an order number, unless nothing else is the phone. */
 const NUMBER_LABEL = /^(?:no|num|number)\.?$/i;
 
+/** In a known header row, one telling word is enough for the other headings. The first match wins. */
+const KEYWORDS: [RegExp, LabelKind][] = [
+  [/sender|pick ?up|rider|driver|hero|vendor|seller|profit|discount|tax|date|mail/i, 'ignored'],
+  [/fee|(?:delivery|shipping).(?:charge|cost|amount)/i, 'fee'],
+  [/paid/i, 'paid'],
+  [/\bcod\b|collect\b|cash|balance|\bdue\b/i, 'due'],
+  [/total/i, 'total'],
+  [/amount|price|charge/i, 'amount'],
+  [/phone|mobile|whatsapp/i, 'phone'],
+  [/address|location|landmark/i, 'address'],
+  [/item|product/i, 'item'],
+  [/note|instruction|comment/i, 'instructions'],
+];
+
+function classifyByKeyword(label: string): LabelKind | null {
+  const words = label.replace(/_/g, ' ');
+  return KEYWORDS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
+}
+
 function isRowNumberColumn(columns: readonly Column[], index: number): boolean {
   const label = columns[index]?.label ?? '';
   const hasPhoneColumn = columns.some(
@@ -33,11 +52,14 @@ function isRedundantPriceColumn(columns: readonly Column[], column: Column): boo
 /** Returns the columns that `cells` name, or null when `cells` is not a header row. */
 export function readHeader(cells: readonly string[]): Column[] | null {
   if (cells.some(containsPhone)) return null;
-  const columns = cells.map((label) => ({ label, kind: classifyLabel(label) }));
-  const mainKinds = MAIN_KINDS.filter((kind) => columns.some((column) => column.kind === kind));
+  const kinds = cells.map(classifyLabel);
   const hasValue = cells.some((cell) => /^[\d.,]+$/.test(cell));
-  if (mainKinds.length < 2 || hasValue) return null;
+  if (MAIN_KINDS.filter((kind) => kinds.includes(kind)).length < 2 || hasValue) return null;
 
+  const columns = cells.map((label, index) => ({
+    label,
+    kind: kinds[index] ?? classifyByKeyword(label),
+  }));
   return columns.map((column, index) =>
     isRowNumberColumn(columns, index) || isRedundantPriceColumn(columns, column)
       ? { ...column, kind: 'ignored' }

@@ -62,6 +62,16 @@ function tokenizePaymentStatus(text: string): Token[] {
   );
 }
 
+/** A note that only says "paid" marks the row paid. One that says more needs the vendor. */
+function tokenizeNote(text: string): Token[] {
+  const tokens = tokenizeText(text);
+  if (tokens.length === 1 && hasToken(tokens, 'paid')) return tokens;
+  const note = keepLocations(text, 'instructions');
+  return hasToken(tokens, 'paid', 'unclearPayment', 'due')
+    ? [...note, { kind: 'unclearPayment', text }]
+    : note;
+}
+
 /** Reads `text` as the whole value of a column or a label of the given kind. */
 export function tokenizeValue(labelKind: LabelKind, label: string, text: string): Token[] {
   if (EMPTY_VALUE.test(text)) return [];
@@ -90,8 +100,9 @@ export function tokenizeValue(labelKind: LabelKind, label: string, text: string)
     case 'fee':
       return [{ kind: 'fee', text: `${label}: ${text}` }];
     case 'item':
-    case 'instructions':
       return keepLocations(text, labelKind);
+    case 'instructions':
+      return tokenizeNote(text);
     case 'ignored':
       return [];
   }
