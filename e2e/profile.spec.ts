@@ -1,7 +1,13 @@
 import type { Vendor } from '@/store/api';
 
 import { expect, test } from './harness/index.ts';
-import { fillField, pressButton } from './support/account.ts';
+import {
+  choosePhoto,
+  fillField,
+  pressButton,
+  requestAccountDeletion,
+  signIn,
+} from './support/account.ts';
 import { pickLocation } from './support/map.ts';
 
 test('a confirmed name change returns the vendor to pending', async ({
@@ -32,4 +38,23 @@ test('moving the pickup keeps the approval', async ({ page, createVendor, openAp
     pickupLat: 5.6393,
     approvalStatus: 'approved',
   });
+});
+
+test('an uploaded shopfront photo is shown', async ({ page, createVendor, openApp }) => {
+  await openApp(await createVendor(), '/profile/photo');
+
+  await choosePhoto(page);
+
+  await expect(page.getByAltText('Your shopfront')).toHaveJSProperty('naturalWidth', 1024);
+});
+
+test('a deleted account cannot sign in', async ({ page, createVendor, openApp }) => {
+  const vendor = await createVendor();
+  await openApp(vendor, '/account/delete');
+
+  await requestAccountDeletion(page, vendor.password);
+  await pressButton(page, 'Delete for good');
+  await signIn(page, vendor.email, vendor.password);
+
+  await expect(page.getByText('That email and password don’t match.')).toBeVisible();
 });

@@ -34,3 +34,21 @@ test('not found', async ({ page, capture }) => {
   await expect(page.getByText('This page isn’t here')).toBeVisible();
   await capture('not-found');
 });
+
+test('password reset', async ({ page, capture }) => {
+  await page.goto('/forgot-password');
+  await fillField(page, 'Email', 'orders@example.com');
+  await capture('reset-request');
+
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', '48213907');
+  await capture('reset-code');
+
+  await pressButton(page, 'Continue');
+  await fillField(page, 'New password', 'correct horse');
+  await capture('reset-password');
+
+  await pressButton(page, 'Save password');
+  await expect(page.getByText(/code is wrong or has expired/)).toBeVisible();
+  await capture('reset-code-refused');
+});

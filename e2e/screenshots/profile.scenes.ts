@@ -1,5 +1,11 @@
 import { expect, test, VendorApi } from '../harness/index.ts';
-import { fillField, fillProfile, pressButton } from '../support/account.ts';
+import {
+  choosePhoto,
+  fillField,
+  fillProfile,
+  pressButton,
+  requestAccountDeletion,
+} from '../support/account.ts';
 
 test('setup', async ({ page, openApp, capture }) => {
   await openApp(await VendorApi.signUp(), '/profile-setup');
@@ -11,7 +17,7 @@ test('setup', async ({ page, openApp, capture }) => {
   await capture('setup-invalid');
 
   await fillProfile(page);
-  await page.getByLabel('Pickup address or landmark').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: /Delete account/ }).scrollIntoViewIfNeeded();
   await capture('setup-filled');
 });
 
@@ -82,3 +88,41 @@ for (const [name, title] of [
     await capture(name);
   });
 }
+
+test('photo', async ({ page, createVendor, openApp, network, capture }) => {
+  await openApp(await createVendor(), '/profile/photo');
+  await expect(page.getByRole('button', { name: 'Choose a photo' })).toBeVisible();
+  await capture('photo-empty');
+
+  await choosePhoto(page);
+  await expect(page.getByAltText('Your shopfront')).toBeVisible();
+  await capture('photo');
+
+  await network.failRequests('GET /vendor/photo');
+  await page.reload();
+  await expect(page.getByText('The photo didn’t load')).toBeVisible();
+  await capture('photo-failed');
+});
+
+test('deletion', async ({ page, createVendor, openApp, capture }) => {
+  const vendor = await createVendor();
+  await vendor.createSubmittedBatch();
+  await openApp(vendor, '/account/delete');
+  await requestAccountDeletion(page, vendor.password);
+  await capture('deletion-confirm');
+
+  await pressButton(page, 'Delete for good');
+  await expect(page.getByRole('button', { name: 'View batches' })).toBeVisible();
+  await capture('deletion-refused');
+});
+
+test('sign out with an unsynced draft', async ({ page, createVendor, openApp, capture }) => {
+  await openApp(await createVendor());
+  await pressButton(page, 'New batch');
+  await pressButton(page, 'Add stop');
+  await fillField(page, 'Recipient name', 'Efua Mensah');
+  await page.goto('/profile');
+  await pressButton(page, 'Sign out');
+  await expect(page.getByText('1 draft is only on this phone')).toBeVisible();
+  await capture('sign-out-unsynced');
+});

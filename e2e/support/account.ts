@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { REPOSITORY_ROOT } from '../harness/settings.ts';
 import { pickLocation } from './map.ts';
 
 export function createEmail(): string {
@@ -31,4 +33,15 @@ export async function fillProfile(page: Page): Promise<void> {
   await page.getByRole('combobox', { name: 'City' }).selectOption('Accra');
   await pressButton(page, /Choose on map/);
   await pickLocation(page, { lat: 5.556, lng: -0.182 });
+}
+
+export async function choosePhoto(page: Page): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a photo');
+  await (await fileChooser).setFiles(path.join(REPOSITORY_ROOT, 'assets/icon.png'));
+}
+
+export async function requestAccountDeletion(page: Page, password: string): Promise<void> {
+  await fillField(page, 'Your password', password);
+  await pressButton(page, 'Delete my account');
 }

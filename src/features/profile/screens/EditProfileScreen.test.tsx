@@ -1,14 +1,9 @@
 import { apiMock, getRequestBodies, respondWithProblem } from '@test/apiMock';
 import { buildVendor, CITY } from '@test/fixtures';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { selectOption } from '@test/selectOption';
-import { flushRequests } from '@test/timers';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushRequests();
-}
 
 async function openEditor(vendor = buildVendor()) {
   await renderApp({ url: '/profile', vendor });

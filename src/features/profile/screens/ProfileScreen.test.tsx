@@ -1,15 +1,12 @@
 import { buildVendor, PICKUP_POINT } from '@test/fixtures';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { draftActions } from '@/store/slices/drafts';
 
 const url = '/profile';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('shows the business, its pickup and its contact', async () => {
   await renderApp({ url });

@@ -1,6 +1,7 @@
 import { apiMock, getRequestBodies, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildVendor, CITY, PICKUP_POINT } from '@test/fixtures';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { selectOption } from '@test/selectOption';
 import { flushRequests } from '@test/timers';
@@ -8,11 +9,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 async function renderSetup() {
   await renderApp({ url: '/profile-setup', vendor: null });
-  await flushRequests();
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
   await flushRequests();
 }
 
