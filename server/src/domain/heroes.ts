@@ -29,7 +29,7 @@ function matchesPhone(phone: string, query: string): boolean {
   const term = removePunctuation(query);
   if (!/^\+?\d+$/.test(term)) return false;
   // "233" alone is more likely a hero code than the prefix that every number has.
-  const internationalTerm = term.replace(/^(?:\+|00)?233(?:0|(?=\d))/, COUNTRY_CODE);
+  const internationalTerm = term.replace(/^(?:(?:\+|00)2330?|2330?(?=[1-9]))/, COUNTRY_CODE);
   return phone.startsWith(internationalTerm) || phone.replace(COUNTRY_CODE, '0').includes(term);
 }
 

@@ -32,7 +32,7 @@ async function connectAndListen(options: ListenerOptions): Promise<pg.Client> {
     connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
     query_timeout: RESPONSE_TIMEOUT_MS,
   });
-  // Without a listener, an 'error' event ends the process. The next query reports the failure.
+  // Without a listener, an 'error' event ends the process.
   client.on('error', () => {});
   client.on('notification', ({ payload = '' }) => {
     try {
@@ -52,22 +52,15 @@ async function connectAndListen(options: ListenerOptions): Promise<pg.Client> {
   }
 }
 
-/** Rejects when the connection fails or `signal` aborts, and never resolves. */
-async function monitorConnection(
+/** A connection that a firewall or a failover drops silently fails only when it is used. */
+async function runHealthChecks(
   client: pg.Client,
   intervalMs: number,
   signal: AbortSignal,
-): Promise<void> {
-  // A connection that a firewall or failover drops silently only fails when it is used.
-  const timer = setInterval(() => {
-    client.query('SELECT').catch((error: unknown) => client.emit('error', error));
-  }, intervalMs);
-  try {
-    const [error] = (await once(client, 'error', { signal })) as [Error];
-    throw error;
-  } finally {
-    clearInterval(timer);
-    await client.end();
+): Promise<never> {
+  while (true) {
+    await delay(intervalMs, undefined, { signal });
+    await client.query('SELECT');
   }
 }
 
@@ -98,7 +91,9 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
 
   async function maintainConnection(firstClient: pg.Client): Promise<void> {
     for (let client: pg.Client | null = firstClient; client; client = await reconnect()) {
-      await monitorConnection(client, healthCheckIntervalMs, signal).catch(logFailure);
+      const healthChecks = runHealthChecks(client, healthCheckIntervalMs, signal);
+      await Promise.race([once(client, 'end'), healthChecks]).catch(logFailure);
+      await client.end();
     }
   }
 

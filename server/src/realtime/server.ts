@@ -6,8 +6,14 @@ import { registerSubscriber, rejectHandshake } from './handshake.ts';
 import { startListener } from './listener.ts';
 import { SubscriberRegistry } from './subscriber-registry.ts';
 
-/** Clients have nothing to send but control frames. */
-const MAX_INCOMING_BYTE_COUNT = 1024;
+const WEB_SOCKET_OPTIONS = {
+  noServer: true,
+  clientTracking: false,
+  // In bytes. Clients have nothing to send but control frames.
+  maxPayload: 1024,
+  // In milliseconds. A phone without a network never answers a close frame, and delays a shutdown.
+  closeTimeout: 3000,
+};
 
 export interface RealtimeOptions {
   databaseUrl: string;
@@ -35,11 +41,7 @@ export async function startRealtimeServer(
     onReconnect: () => registry.closeAll(SOCKET_CLOSE_CODES.serviceRestart),
   });
   const heartbeatTimer = setInterval(() => registry.sendHeartbeats(), heartbeatIntervalMs);
-  const webSocketServer = new WebSocketServer({
-    noServer: true,
-    clientTracking: false,
-    maxPayload: MAX_INCOMING_BYTE_COUNT,
-  });
+  const webSocketServer = new WebSocketServer(WEB_SOCKET_OPTIONS);
 
   httpServer.on('upgrade', (request, socket, head) => {
     // Node removes its own error listener from a socket that it hands over.

@@ -247,7 +247,7 @@ describe('invalid input', () => {
     [{ failureReason: 'rain' }, 'failureReason', 'invalid_value'],
     [{ failureNote: 'a'.repeat(501) }, 'failureNote', 'too_long'],
     [{ failureNote: 'a\0' }, 'failureNote', 'invalid_characters'],
-  ])('refuses failure input %# at %s', async (input, path, code) => {
+  ])('refuses invalid failure input %#', async (input, path, code) => {
     const { hero, stop } = await createStop('in_transit');
 
     const response = await failStop(hero, stop, input).expect(400);
