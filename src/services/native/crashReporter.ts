@@ -4,13 +4,28 @@ import { config } from '@/config';
 
 import type { CrashReporter } from '../types';
 
+/** Keeps the name and the stack frames. The message may quote a token or a recipient's details. */
+function redactError(thrown: unknown): Error {
+  if (!(thrown instanceof Error)) return new Error(`Thrown ${typeof thrown}`);
+  const redacted = new Error(thrown.name);
+  const stack = (thrown.stack ?? '').replace(thrown.message, '');
+  const frames = stack.split('\n').filter((line) => /^\s+at /.test(line));
+  redacted.stack = [thrown.name, ...frames].join('\n');
+  return redacted;
+}
+
 /** `getCrashlytics` throws in a build without Firebase's configuration files. */
 export const crashlyticsReporter: CrashReporter = {
   start() {
-    // Creating the instance installs the handlers for uncaught errors.
-    if (config.isCrashReportingEnabled) getCrashlytics();
+    if (!config.isCrashReportingEnabled) return;
+    // Creating the instance installs Crashlytics' handler for uncaught errors.
+    getCrashlytics();
+    const reportUncaughtError = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) =>
+      reportUncaughtError(redactError(error), isFatal),
+    );
   },
   reportCrash(error) {
-    if (config.isCrashReportingEnabled) recordError(getCrashlytics(), error);
+    if (config.isCrashReportingEnabled) recordError(getCrashlytics(), redactError(error));
   },
 };

@@ -5,8 +5,13 @@ import { Image } from 'expo-image';
 import type { FileService } from '../types';
 
 const APP_CACHE_DIRECTORY = 'soma';
-/** The pickers copy what the vendor chooses into the last two. */
-const CLEARED_DIRECTORIES = [APP_CACHE_DIRECTORY, 'DocumentPicker', 'ImagePicker'];
+/** The others are where Expo's modules put the files that the vendor picks. */
+const CLEARED_DIRECTORIES = [
+  APP_CACHE_DIRECTORY,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
 
 export function writeCacheFile(fileName: string, content: string | Uint8Array): File {
   const file = new File(Paths.cache, APP_CACHE_DIRECTORY, fileName);

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { Credentials, Services } from '@/services/types';
+import type { Credentials, FileService, Services } from '@/services/types';
 import { api } from '@/store/api';
 import { createStore } from '@/store/createStore';
 import { restoreSession, startSession } from '@/store/session';
@@ -54,7 +54,8 @@ export class Phone {
 
   private async launch(): Promise<void> {
     const { keychain } = this;
-    const services = {
+    // The store uses no other service.
+    const services: Partial<Services> = {
       apiUrl: await this.network.start(),
       keyValueStorage: this.storage,
       tokenStorage: {
@@ -62,9 +63,9 @@ export class Phone {
         save: async (credentials) => void (keychain.credentials = credentials),
         clear: async () => void (keychain.credentials = null),
       },
-      files: { clearCaches: async () => {} },
-    } as Services;
-    this.store = createStore(services);
+      files: { clearCaches: async () => {} } as FileService,
+    };
+    this.store = createStore(services as Services);
     runningPhones.add(this);
     await this.dispatch(restoreSession());
   }

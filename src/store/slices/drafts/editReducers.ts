@@ -24,6 +24,17 @@ function editContent(state: DraftsState, draftId: string, edit: (draft: Draft) =
   draft.revision += 1;
 }
 
+function putStopForm(
+  state: DraftsState,
+  draftId: string,
+  formKey: string,
+  values: StopFormValues,
+): void {
+  if (!state.byId[draftId]) return;
+  const stopForms = (state.stopFormsByDraftId[draftId] ??= {});
+  stopForms[formKey] = values;
+}
+
 function removeStopForm(state: DraftsState, draftId: string, formKey: string): void {
   delete state.stopFormsByDraftId[draftId]?.[formKey];
 }
@@ -110,7 +121,7 @@ export const editReducers = {
     });
   },
 
-  /** Makes one draft per group, and removes the groups' stops from the source draft. */
+  /** Makes one draft per group, and moves the groups' stops and their unfinished forms there. */
   moveStopsToNewDrafts: {
     prepare: ({
       source,
@@ -131,7 +142,17 @@ export const editReducers = {
       state: DraftsState,
       action: DraftAction<{ stopIds: string[]; newDrafts: Draft[] }>,
     ): void {
-      for (const draft of action.payload.newDrafts) state.byId[draft.id] = draft;
+      const { draftId, stopIds, newDrafts } = action.payload;
+      const sourceForms = state.stopFormsByDraftId[draftId] ?? {};
+      const movedForms = stopIds.map((stopId) => sourceForms[stopId]);
+      for (const draft of newDrafts) {
+        state.byId[draft.id] = draft;
+        // `stopIds` and the new drafts' stops are in the same order.
+        movedForms.splice(0, draft.stops.length).forEach((values, index) => {
+          const formKey = draft.stops[index]?.id;
+          if (values && formKey) putStopForm(state, draft.id, formKey, values);
+        });
+      }
       editReducers.removeStops(state, action);
     },
   },
@@ -140,9 +161,7 @@ export const editReducers = {
     state: DraftsState,
     { payload }: DraftAction<{ formKey: string; values: StopFormValues }>,
   ): void {
-    if (!state.byId[payload.draftId]) return;
-    const stopForms = (state.stopFormsByDraftId[payload.draftId] ??= {});
-    stopForms[payload.formKey] = payload.values;
+    putStopForm(state, payload.draftId, payload.formKey, payload.values);
   },
 
   discardStopForm(state: DraftsState, { payload }: DraftAction<{ formKey: string }>): void {

@@ -2,6 +2,7 @@ export {
   calculateTotalCod,
   calculateTotalCost,
   getStopFields,
+  hasLocalOnlyWork,
   hasUnsyncedContent,
   isBlankDraft,
   type NewDraft,
