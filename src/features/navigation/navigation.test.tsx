@@ -24,7 +24,7 @@ describe('the root navigator', () => {
   });
 
   it('keeps Profile Setup open when a refetch fails', async () => {
-    const app = await renderApp({ vendor: null });
+    const app = await renderApp({ ...PROBE, vendor: null });
     apiMock.onGet('/vendor').networkError();
 
     act(() => void app.store.dispatch(api.util.invalidateTags(['Vendor'])));
@@ -36,7 +36,7 @@ describe('the root navigator', () => {
   it('returns to Sign in after a 401', async () => {
     apiMock.onGet('/vendor').reply(respondWithProblem(401, 'unauthorized'));
 
-    const app = await renderApp();
+    const app = await renderApp(PROBE);
 
     expect(app.getPathname()).toBe('/sign-in');
   });
