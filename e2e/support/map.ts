@@ -2,6 +2,7 @@ import type { Point } from '@domain/geo';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Pixel, Viewport } from '../../dev/stand-ins/map/viewport.ts';
+import { pressButton } from './account.ts';
 
 /** About 1 m per pixel. */
 const DEFAULT_PIXELS_PER_DEGREE = 100_000;
@@ -72,4 +73,12 @@ export async function pickLocation(page: Page, point: Point): Promise<void> {
   await getSearchBox(page).fill(`${point.lat.toFixed(6)}, ${point.lng.toFixed(6)}`);
   await getConfirmButton(page).click();
   await expect(getPicker(page)).toBeHidden();
+}
+
+/** Opens the picker from the Dashboard, for the first stop of a new batch. */
+export async function openStopPicker(page: Page): Promise<void> {
+  await pressButton(page, 'New batch');
+  await pressButton(page, 'Add stop');
+  await page.getByTestId('stop-location').click();
+  await expect(getSearchBox(page)).toBeVisible();
 }

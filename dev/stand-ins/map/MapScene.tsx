@@ -44,23 +44,22 @@ function PositionedGlyph(props: PositionedGlyphProps): ReactElement {
 export function MapScene(props: MapViewProps & { viewport: Viewport }): ReactElement {
   const { viewport, zones, highlightedZoneId, routes, pickup, markers, pin } = props;
   const theme = useTheme();
-  const zonePaths = (zones ?? []).map(({ id, polygon }) => ({
-    id,
-    pathData: `${createPathData(viewport, [polygon])}Z`,
-    ...getZoneStyle(theme.map, id === highlightedZoneId),
-  }));
-
   return (
     <View style={styles.scene} aria-hidden>
       <Svg width={viewport.width} height={viewport.height}>
-        {/* The fills lie under the streets, and the outlines over them. */}
-        {zonePaths.map(({ id, pathData, fillColor }) => (
-          <Path key={id} d={pathData} fill={fillColor} />
-        ))}
         <BaseLayer viewport={viewport} />
-        {zonePaths.map(({ id, pathData, strokeColor, strokeWidth }) => (
-          <Path key={id} d={pathData} fill="none" stroke={strokeColor} strokeWidth={strokeWidth} />
-        ))}
+        {zones?.map((zone) => {
+          const zoneStyle = getZoneStyle(theme.map, zone.id === highlightedZoneId);
+          return (
+            <Path
+              key={zone.id}
+              d={`${createPathData(viewport, [zone.polygon])}Z`}
+              fill={zoneStyle.fillColor}
+              stroke={zoneStyle.strokeColor}
+              strokeWidth={zoneStyle.strokeWidth}
+            />
+          );
+        })}
         {props.isInteractive && <LabelLayer viewport={viewport} />}
         {routes?.map((route) => (
           <Path

@@ -18,7 +18,12 @@ interface ZoomButtonsProps {
 export function ZoomButtons({ bottom, onZoom }: ZoomButtonsProps): ReactElement {
   const theme = useTheme();
   return (
-    <View style={[styles.container, { bottom, backgroundColor: theme.colors.surface }]}>
+    <View
+      style={[
+        styles.container,
+        { bottom, backgroundColor: theme.colors.surface, borderColor: theme.colors.border },
+      ]}
+    >
       {BUTTONS.map(({ label, icon, factor }) => (
         <Pressable
           key={label}
@@ -38,7 +43,8 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     left: 16,
-    borderRadius: 22,
+    borderRadius: 23,
+    borderWidth: 1,
     boxShadow: shadows.floating,
   },
   button: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },

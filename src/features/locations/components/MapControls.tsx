@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 
+import { useOutlineStyles } from './useOutlineStyles';
+
 interface MapControlsProps {
   isLocating: boolean;
   attribution: string | null;
@@ -18,6 +20,7 @@ interface MapControlsProps {
 export function MapControls(props: MapControlsProps): ReactElement {
   const { isLocating, attribution, cityName, onLocate, onShowCity } = props;
   const { t } = useTranslation('locations');
+  const { outline } = useOutlineStyles();
 
   return (
     <View style={styles.container}>
@@ -39,6 +42,7 @@ export function MapControls(props: MapControlsProps): ReactElement {
           color="primary"
           label={t('currentLocation.action')}
           loading={isLocating}
+          style={outline}
           onPress={onLocate}
         />
       </View>

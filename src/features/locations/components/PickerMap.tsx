@@ -18,6 +18,7 @@ import { MapControls } from './MapControls';
 import { PickerTopBar } from './PickerTopBar';
 import { SelectionPanel } from './SelectionPanel';
 import { SuggestionList } from './SuggestionList';
+import { useOutlineStyles } from './useOutlineStyles';
 
 /** Used for the first frame, before the bar and the panel are measured. */
 const ESTIMATED_BAR_HEIGHT = 96;
@@ -47,6 +48,7 @@ export function PickerMap({ area, ref, ...options }: PickerMapProps): ReactEleme
   const { value, pickup, initialQuery = '', title, onConfirm, onClose } = options;
   const { city, cityCenter, zones, locateZone } = area;
   const { t } = useTranslation('locations');
+  const { outline } = useOutlineStyles();
   const { MapView } = useServices();
   const [barHeight, setBarHeight] = useState(ESTIMATED_BAR_HEIGHT);
   const [panelHeight, setPanelHeight] = useState(ESTIMATED_PANEL_HEIGHT);
@@ -92,7 +94,7 @@ export function PickerMap({ area, ref, ...options }: PickerMapProps): ReactEleme
           floating
           value={search.query}
           placeholder={t('search.placeholder')}
-          style={styles.searchField}
+          style={[styles.searchField, outline]}
           onChangeText={search.changeQuery}
           onFocus={search.openSearch}
           onSubmitEditing={() => chooseSuggestion(selectFirstSuggestion(suggestions))}

@@ -7,6 +7,8 @@ import { OfflineBanner } from '@/components/layout';
 import { IconButton } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 
+import { useOutlineStyles } from './useOutlineStyles';
+
 interface PickerTopBarProps extends Pick<ViewProps, 'onLayout'> {
   onBack: () => void;
   /** Beside the back button. */
@@ -15,12 +17,19 @@ interface PickerTopBarProps extends Pick<ViewProps, 'onLayout'> {
 
 export function PickerTopBar({ onBack, onLayout, children }: PickerTopBarProps): ReactElement {
   const { t } = useTranslation('common');
+  const { outline } = useOutlineStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.container, { paddingTop: insets.top }]} onLayout={onLayout}>
       <OfflineBanner />
       <View style={styles.row}>
-        <IconButton icon="chevron-back" variant="floating" label={t('back')} onPress={onBack} />
+        <IconButton
+          icon="chevron-back"
+          variant="floating"
+          label={t('back')}
+          style={outline}
+          onPress={onBack}
+        />
         {children}
       </View>
     </View>
