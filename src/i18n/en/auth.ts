@@ -42,7 +42,7 @@ export const auth = {
     },
     password: {
       title: 'Choose a password',
-      message: 'Saving it signs you out on every other phone.',
+      message: 'Saving your new password signs you in here, and out on every other phone.',
       label: 'New password',
       action: 'Save password',
       saved: 'Your password has been changed.',

@@ -125,7 +125,6 @@ export const profile = {
   deletion: {
     title: 'Delete account',
     summary: 'Erases your login and personal details.',
-    warning: 'This can’t be undone.',
     erasedTitle: 'What we erase',
     erasedDetail: 'Your login, contact details, drafts, photos and your recipients’ details.',
     keptTitle: 'What we keep',

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar, FormScrollView, Header, Screen } from '@/components/layout';
-import { Button, Notice, Text } from '@/components/ui';
+import { Button, Card, IconTile, Notice, Text, type IconName } from '@/components/ui';
+import { spacing } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 interface ResetStepFrameProps {
   stepNumber: number;
+  icon: IconName;
   title: string;
   message: string;
   actionLabel: string;
@@ -19,6 +22,7 @@ interface ResetStepFrameProps {
 
 export function ResetStepFrame({
   stepNumber,
+  icon,
   title,
   message,
   actionLabel,
@@ -40,7 +44,10 @@ export function ResetStepFrame({
         }
       />
       <FormScrollView>
-        <Text color="textSecondary">{message}</Text>
+        <Card variant="tinted" style={styles.introduction}>
+          <IconTile icon={icon} tone="success" />
+          <Text style={styles.message}>{message}</Text>
+        </Card>
         {children}
       </FormScrollView>
       <ActionBar>
@@ -50,3 +57,8 @@ export function ResetStepFrame({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+});

@@ -36,12 +36,13 @@ export function ResetCodeScreen(): ReactElement {
   }
 
   async function submitCode(): Promise<void> {
-    if (await form.trigger('code')) router.push('/forgot-password/password');
+    if (await form.trigger('code')) router.navigate('/forgot-password/password');
   }
 
   return (
     <ResetStepFrame
       stepNumber={2}
+      icon="mail"
       title={t('reset.code.title')}
       message={t('reset.code.message', { email })}
       actionLabel={t('reset.code.action')}

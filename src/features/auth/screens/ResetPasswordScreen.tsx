@@ -63,6 +63,7 @@ export function ResetPasswordScreen(): ReactElement {
   return (
     <ResetStepFrame
       stepNumber={3}
+      icon="lock-closed"
       title={t('reset.password.title')}
       message={t('reset.password.message')}
       actionLabel={t('reset.password.action')}

@@ -26,12 +26,13 @@ export function ResetRequestScreen(): ReactElement {
     if (result.error) return;
     form.setValue('code', '');
     form.clearErrors('code');
-    router.push('/forgot-password/code');
+    router.navigate('/forgot-password/code');
   }
 
   return (
     <ResetStepFrame
       stepNumber={1}
+      icon="key"
       title={t('reset.request.title')}
       message={t('reset.request.message')}
       actionLabel={t('reset.request.action')}

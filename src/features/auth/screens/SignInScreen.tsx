@@ -52,7 +52,10 @@ export function SignInScreen(): ReactElement {
         label={t('signIn.forgotPassword')}
         style={styles.forgotPassword}
         onPress={() =>
-          router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
+          router.navigate({
+            pathname: '/forgot-password',
+            params: { email: form.getValues('email') },
+          })
         }
       />
       {errors.root && <Notice tone="danger" message={errors.root.message} />}
@@ -60,7 +63,7 @@ export function SignInScreen(): ReactElement {
       <AuthSwitch
         prompt={t('signIn.switchPrompt')}
         actionLabel={t('signIn.switchAction')}
-        onPress={() => router.push('/sign-up')}
+        onPress={() => router.navigate('/sign-up')}
       />
     </AuthFrame>
   );

@@ -27,7 +27,7 @@ export function ApprovalNotice({
     case 'rejected': {
       const action = {
         label: t('approval.rejectedAction'),
-        onPress: () => router.push('/profile/edit'),
+        onPress: () => router.navigate('/profile/edit'),
       };
       return (
         <Notice
@@ -41,7 +41,7 @@ export function ApprovalNotice({
     case 'suspended': {
       const action = {
         label: t('approval.suspendedAction'),
-        onPress: () => router.push('/account/about'),
+        onPress: () => router.navigate('/account/about'),
       };
       return (
         <Notice

@@ -22,7 +22,7 @@ export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {
   const pickup = { lat: vendor.pickupLat, lng: vendor.pickupLng };
 
   function editField(field: keyof ProfileValues): void {
-    router.push({ pathname: '/profile/edit', params: { field } });
+    router.navigate({ pathname: '/profile/edit', params: { field } });
   }
 
   return (
@@ -67,7 +67,7 @@ export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {
           icon="image-outline"
           title={t('photo.title')}
           value={t(vendor.photoKey ? 'photo.added' : 'photo.add')}
-          onPress={() => router.push('/profile/photo')}
+          onPress={() => router.navigate('/profile/photo')}
         />
       </ListSection>
     </>

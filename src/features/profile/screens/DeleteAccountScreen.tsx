@@ -74,7 +74,7 @@ export function DeleteAccountScreen(): ReactElement {
           onSubmitEditing={askForConfirmation}
         />
       </FormScrollView>
-      <ActionBar hint={t(isOnline ? 'deletion.warning' : 'deletion.offline')}>
+      <ActionBar hint={isOnline ? undefined : t('deletion.offline')}>
         {error && !isPasswordRefusal(error) && <DeletionError error={error} />}
         <Button
           variant="danger"

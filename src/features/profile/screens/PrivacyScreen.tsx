@@ -58,7 +58,7 @@ export function PrivacyScreen(): ReactElement {
             icon="trash-outline"
             title={t('deletion.title')}
             subtitle={t('deletion.summary')}
-            onPress={() => router.push('/account/delete')}
+            onPress={() => router.navigate('/account/delete')}
           />
         </Card>
       </SettingsPage>

@@ -32,7 +32,11 @@ export function ProfileScreen(): ReactElement {
         title={t('title')}
         trailing={
           vendor && (
-            <Button variant="link" label={t('edit')} onPress={() => router.push('/profile/edit')} />
+            <Button
+              variant="link"
+              label={t('edit')}
+              onPress={() => router.navigate('/profile/edit')}
+            />
           )
         }
       />
@@ -47,17 +51,17 @@ export function ProfileScreen(): ReactElement {
             icon="moon-outline"
             title={t('appearance.title')}
             value={t(`appearance.${appearance}`)}
-            onPress={() => router.push('/account/appearance')}
+            onPress={() => router.navigate('/account/appearance')}
           />
           <ListItem
             icon="lock-closed-outline"
             title={t('privacy.title')}
-            onPress={() => router.push('/account/privacy')}
+            onPress={() => router.navigate('/account/privacy')}
           />
           <ListItem
             icon="information-circle-outline"
             title={t('about.title')}
-            onPress={() => router.push('/account/about')}
+            onPress={() => router.navigate('/account/about')}
           />
         </ListSection>
         <SignOutButton variant="secondary" />

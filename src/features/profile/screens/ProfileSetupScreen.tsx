@@ -66,7 +66,7 @@ function SetupForm({ cities }: { cities: City[] }): ReactElement {
         <Button
           variant="link"
           label={t('setup.deleteAccount')}
-          onPress={() => router.push('/profile-setup/delete-account')}
+          onPress={() => router.navigate('/profile-setup/delete-account')}
         />
       </FormScrollView>
       <SaveProfileBar
