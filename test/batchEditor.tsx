@@ -71,7 +71,7 @@ export async function renderEditor(
   apiMock.onPost(/^\/batches$/).reply(201, batch);
   apiMock.onPut(BATCH_URL).reply(200, batch);
   apiMock.onGet(BATCH_URL).reply(200, batch);
-  apiMock.onDelete(BATCH_URL).reply(204);
+  apiMock.onDelete(BATCH_URL).reply(204, '');
 
   act(() => {
     view.store.dispatch(action);

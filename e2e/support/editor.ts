@@ -1,13 +1,16 @@
 import type { Point } from '@domain/geo';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Batch } from '@/store/api';
+import type { Batch, BatchPage } from '@/store/api';
 
+import type { VendorApi } from '../harness/index.ts';
 import { fillField, pressButton } from './account.ts';
 import { pickLocation } from './map.ts';
 
 /** Exactly 5 km north of the sample pickup. */
 export const POINT_5_KM_AWAY = { lat: 5.600966, lng: -0.182 };
+
+export const HERO_PICKER_URL = /\/batches\/[\w-]+\/heroes\?submitted=1$/;
 
 /** Longer than the delay after which a press becomes a drag. */
 const LONG_PRESS_MS = 600;
@@ -25,6 +28,14 @@ export function getEditor(page: Page): Locator {
 
 export function getStopRows(page: Page): Locator {
   return getEditor(page).getByTestId('stop-row');
+}
+
+export async function listBatches(vendor: VendorApi): Promise<Batch[]> {
+  return (await vendor.request<BatchPage>('GET', '/batches')).items;
+}
+
+export async function openBatchesTab(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Batches' }).click();
 }
 
 export async function startBatch(page: Page): Promise<void> {

@@ -8,18 +8,19 @@ import { useServiceArea } from '@/hooks/useServiceArea';
 import type { Vendor } from '@/store/api';
 import { isBlankDraft, type Draft } from '@/store/slices/drafts';
 
-import { openImport, openStopForm } from '../draftRoutes';
 import { useBestOrder } from '../hooks/useBestOrder';
 import { useDraftLock } from '../hooks/useDraftLock';
 import { useDraftProblems } from '../hooks/useDraftProblems';
 import { useDraftRefresh } from '../hooks/useDraftRefresh';
 import { useEditorExit } from '../hooks/useEditorExit';
 import { useSubmitFlow } from '../hooks/useSubmitFlow';
-import { ButtonRow } from './ButtonRow';
+import { AddStopButtons } from './AddStopButtons';
 import { DraftGoneView } from './DraftGoneView';
 import { DraftNotices } from './DraftNotices';
 import { EditorMenu } from './EditorMenu';
 import { NoteRow } from './NoteRow';
+import { NoteSheet } from './NoteSheet';
+import { PickupPicker } from './PickupPicker';
 import { PickupRow } from './PickupRow';
 import { RouteOverview } from './RouteOverview';
 import { StopList } from './StopList';
@@ -27,8 +28,8 @@ import { SubmitBar } from './SubmitBar';
 import { SyncIndicator } from './SyncIndicator';
 import { UnfinishedWork } from './UnfinishedWork';
 
-/** In a shorter window, measured at the normal text size, the note scrolls with the stops. */
-const MIN_HEIGHT_FOR_FIXED_NOTE = 720;
+/** Below this height, at the normal text size, the map shrinks and the note scrolls with the stops. */
+const COMPACT_WINDOW_HEIGHT = 720;
 
 interface BatchEditorProps {
   draft: Draft;
@@ -41,6 +42,8 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
   const { t } = useTranslation('editor');
   const { height, fontScale } = useWindowDimensions();
   const [isNew] = useState(() => isBlankDraft(draft));
+  const [openModal, setOpenModal] = useState<'note' | 'pickup' | null>(null);
+  const [controlsHeight, setControlsHeight] = useState(0);
   const area = useServiceArea(vendor.cityId);
   const problems = useDraftProblems(draft, area);
   const submitFlow = useSubmitFlow(draft, problems);
@@ -55,9 +58,13 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
   // A running submit sets `pendingSubmit` too, but its spinner is explanation enough.
   const lock = submitFlow.isSubmitting ? null : draftLock;
   const isReadOnly = isBusy || lock !== null;
-  const isNoteFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_NOTE;
-  const noteRow = <NoteRow draftId={draft.id} note={draft.note} disabled={isReadOnly} />;
-  const addButtonProps = { variant: 'tinted', size: 'small', disabled: isReadOnly } as const;
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
+  const visibleModal = isReadOnly ? null : openModal;
+  const closeModal = (): void => setOpenModal(null);
+
+  const noteRow = (
+    <NoteRow note={draft.note} disabled={isReadOnly} onPress={() => setOpenModal('note')} />
+  );
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -75,22 +82,23 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
           draft={draft}
           problems={problems}
           disabled={isReadOnly}
+          isCompact={isCompact}
           isOptimizing={isOptimizing}
           onBestOrder={applyBestOrder}
         />
       )}
       <PickupRow
-        draftId={draft.id}
         pickup={draft.pickup}
         vendor={vendor}
         problem={problems.pickup}
         disabled={isReadOnly}
+        onPress={() => setOpenModal('pickup')}
       />
     </View>
   );
 
   return (
-    <Screen testID="batch-editor">
+    <Screen testID="batch-editor" toastOffset={controlsHeight}>
       <Header
         title={t(isNew ? 'title.new' : 'title.existing')}
         trailing={
@@ -100,34 +108,29 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
           </>
         }
       />
-      <View style={styles.body}>
-        <StopList
-          draft={draft}
-          tariff={area.tariff}
-          problems={problems}
-          disabled={isReadOnly}
-          refresh={refresh}
-          header={listHeader}
-          footer={isNoteFixed ? null : noteRow}
-        />
-        <View style={[styles.addButtons, !isNoteFixed && styles.lastRow]}>
-          <ButtonRow
-            left={{
-              ...addButtonProps,
-              icon: 'add',
-              label: t('addStop'),
-              onPress: () => openStopForm(draft.id),
-            }}
-            right={{
-              ...addButtonProps,
-              icon: 'clipboard-outline',
-              label: t('pasteList'),
-              onPress: () => openImport(draft.id, 'clipboard'),
-            }}
-          />
-        </View>
-        {isNoteFixed && noteRow}
+      <StopList
+        draft={draft}
+        tariff={area.tariff}
+        problems={problems}
+        disabled={isReadOnly}
+        refresh={refresh}
+        header={listHeader}
+        footer={isCompact ? noteRow : null}
+      />
+      <View
+        style={isCompact && styles.compactControls}
+        onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+      >
+        <AddStopButtons draftId={draft.id} disabled={isReadOnly} />
+        {!isCompact && noteRow}
       </View>
+      <NoteSheet visible={visibleModal === 'note'} draft={draft} onClose={closeModal} />
+      <PickupPicker
+        visible={visibleModal === 'pickup'}
+        draft={draft}
+        cityId={vendor.cityId}
+        onClose={closeModal}
+      />
       <SubmitBar
         draft={draft}
         area={area}
@@ -141,8 +144,6 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   listHeader: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.xs },
-  addButtons: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
-  lastRow: { paddingBottom: spacing.sm },
+  compactControls: { paddingBottom: spacing.sm },
 });

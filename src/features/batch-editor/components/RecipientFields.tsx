@@ -80,7 +80,6 @@ export function RecipientFields({
           nextName="recipientName"
           rules={rules.phone}
           label={t('form.phone')}
-          placeholder={t('form.phonePlaceholder')}
           hint={
             samePhoneIndex < 0 ? undefined : t('form.samePhone', { number: samePhoneIndex + 1 })
           }

@@ -20,7 +20,7 @@ export function RecipientSuggestions({
 }: RecipientSuggestionsProps): ReactElement | null {
   if (recipients.length === 0) return null;
   return (
-    <Card testID="recipient-suggestions" style={styles.list}>
+    <Card padded={false} testID="recipient-suggestions" style={styles.list}>
       {heading ? (
         <Text variant="caption" color="textSecondary" style={styles.heading}>
           {heading}
@@ -51,7 +51,7 @@ export function RecipientSuggestions({
 export function FilledRecipientNote({ recipient }: { recipient: Recipient }): ReactElement {
   const { t } = useTranslation('editor');
   return (
-    <Card variant="tinted" style={styles.note}>
+    <Card variant="tinted" padded={false} style={styles.note}>
       <Icon name="time-outline" size={18} color="primary" />
       <View style={styles.labels}>
         <Text variant="caption" color="textSecondary">

@@ -33,7 +33,6 @@ interface StopListProps {
   footer: ReactElement | null;
 }
 
-/** As tall as its content until it runs out of room, so that the buttons below stay in reach. */
 export function StopList({
   draft: { id: draftId, pickup, stops },
   tariff,
@@ -87,6 +86,7 @@ export function StopList({
         panGesture={panGesture}
         dragEnabled={!disabled}
         style={styles.list}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         ListEmptyComponent={
@@ -118,6 +118,7 @@ export function StopList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 1 },
-  empty: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  list: { flex: 1 },
+  content: { flexGrow: 1 },
+  empty: { paddingVertical: spacing.sm },
 });

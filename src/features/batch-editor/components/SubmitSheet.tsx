@@ -17,7 +17,7 @@ function UnfinishedWorkSummary({ draft }: { draft: Draft }): ReactElement {
   const editedStopCount = formKeys.filter((formKey) => formKey !== NEW_STOP_FORM_KEY).length;
 
   return (
-    <Card variant="tinted" style={styles.workList}>
+    <Card variant="tinted" padded={false} style={styles.workList}>
       {draft.importRows.length > 0 && (
         <ListItem
           icon="clipboard-outline"
@@ -94,7 +94,7 @@ export function SubmitSheet({ draft, flow, blocker }: SubmitSheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  workList: { paddingVertical: spacing.xs },
+  workList: { paddingHorizontal: 14, paddingVertical: spacing.xs },
   prices: { flexDirection: 'row', gap: spacing.md },
   price: { flex: 1 },
 });

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Metric, Skeleton, SkeletonGroup, Text, Touchable } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { sizes, spacing } from '@/design-system';
 import type { ServiceArea } from '@/hooks/useServiceArea';
 import { calculateTotalCod, type Draft } from '@/store/slices/drafts';
 import { formatAmount } from '@/utils/format';
 
 import { createCountOptions } from '../countOptions';
 import { CostBreakdownSheet } from './CostBreakdownSheet';
+
+/** How many characters of the two totals fit side by side in large type on a narrow phone. */
+const MAX_LARGE_CHARACTER_COUNT = 23;
 
 interface TotalsSummaryProps {
   draft: Draft;
@@ -25,6 +28,9 @@ export function TotalsSummary({ draft, area, totalCost }: TotalsSummaryProps): R
   const costLabel = t('totals.cost', {
     stops: t('stopCount', createCountOptions(draft.stops.length)),
   });
+  const costText = totalCost === undefined ? t('unknownValue') : formatAmount(totalCost);
+  const codText = formatAmount(calculateTotalCod(draft));
+  const isLong = costText.length + codText.length > MAX_LARGE_CHARACTER_COUNT;
 
   return (
     <View>
@@ -36,30 +42,32 @@ export function TotalsSummary({ draft, area, totalCost }: TotalsSummaryProps): R
           </SkeletonGroup>
         ) : (
           <Touchable
+            testID="total-cost"
             accessibilityHint={t('totals.showBreakdown')}
             disabled={totalCost === undefined}
             style={styles.cost}
             onPress={() => setIsBreakdownOpen(true)}
           >
-            <Metric
-              testID="total-cost"
-              size="large"
-              label={costLabel}
-              value={totalCost === undefined ? t('unknownValue') : formatAmount(totalCost)}
-            />
-            {totalCost !== undefined && (
-              <View style={styles.chevron}>
+            <Text variant="caption" color="textSecondary">
+              {costLabel}
+            </Text>
+            <View style={styles.costValue}>
+              <Text variant={isLong ? 'subtitle' : 'title'} tabular>
+                {costText}
+              </Text>
+              {totalCost !== undefined && (
                 <Icon name="chevron-up" size={16} color="textSecondary" />
-              </View>
-            )}
+              )}
+            </View>
           </Touchable>
         )}
         <Metric
           testID="total-cod"
-          size="large"
+          size={isLong ? 'medium' : 'large'}
           align="right"
           label={t('totals.cod')}
-          value={formatAmount(calculateTotalCod(draft))}
+          value={codText}
+          style={styles.cod}
         />
       </View>
       {noCashCount > 0 && (
@@ -81,8 +89,10 @@ export function TotalsSummary({ draft, area, totalCost }: TotalsSummaryProps): R
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  cost: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
-  chevron: { paddingBottom: 6 },
+  // With large text the COD wraps to a line of its own, so that no amount is cut off.
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  cost: { gap: spacing.xxs, minHeight: sizes.touchTarget },
+  costValue: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cod: { flexGrow: 1 },
   skeleton: { justifyContent: 'center', gap: spacing.sm },
 });

@@ -50,8 +50,8 @@ async function openSavedStop(overrides) {
 async function fillRequiredFields() {
   await typeText('Recipient phone', '024 123 4567');
   await typeText('Recipient name', 'Kofi');
-  await typeText('Address or landmark', 'Blue gate');
   await dropPin(STOP_POINT);
+  await typeText('Address or landmark', 'Blue gate');
 }
 
 describe('a new stop', () => {
@@ -96,6 +96,15 @@ describe('a new stop', () => {
     await dropPin(PICKUP_POINT);
 
     expect(screen.getByLabelText('Address or landmark')).not.toHaveDisplayValue(firstAddress);
+  });
+
+  it('searches the map for an address that was typed first', async () => {
+    await openNewStop();
+    await typeText('Address or landmark', 'Accra Mall');
+
+    await tapButton(/Choose on map/);
+
+    expect(await screen.findByRole('searchbox')).toHaveDisplayValue('Accra Mall');
   });
 
   it('is followed by an empty form on "Save, add another"', async () => {
