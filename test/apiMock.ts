@@ -5,6 +5,7 @@ import type { Batch, Stop, Vendor } from '@/store/api';
 
 import { buildStopDetail, CITY, TARIFF, ZONES } from './fixtures';
 import { getIsConnected } from './mocks/netInfo';
+import { buildDashboard } from './reportFixtures';
 
 const defaultResponses = new MockAdapter(axios, { onNoMatch: 'throwException' });
 
@@ -62,6 +63,7 @@ export function mockDefaultResponses(vendor: Vendor | null): void {
   defaultResponses.onGet('/places').reply(200, { items: [], attribution: null });
   defaultResponses.onGet('/recipients').reply(200, { items: [] });
   defaultResponses.onGet('/batches').reply(200, { items: [], nextCursor: null });
+  defaultResponses.onGet('/dashboard').reply(() => [200, buildDashboard()]);
   defaultResponses.onPost('/auth/logout').reply(204);
 }
 

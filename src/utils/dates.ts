@@ -30,6 +30,10 @@ export function getCalendarDate(timestamp: Timestamp): string {
   return convertToAccraTime(timestamp).format(CALENDAR_DATE_FORMAT);
 }
 
+export function isOnDate(timestamp: Timestamp, calendarDate: string): boolean {
+  return getCalendarDate(timestamp) === calendarDate;
+}
+
 export function addDays(calendarDate: string, dayCount: number): string {
   return dayjs.utc(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
 }

@@ -10,6 +10,11 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+/** The options for a plural message: `count` selects the form, and `formattedCount` is shown. */
+export function createCountOptions(count: number): { count: number; formattedCount: string } {
+  return { count, formattedCount: formatCount(count) };
+}
+
 /** 1245.5 → "GH₵1,245.50". */
 export function formatAmount(amount: number): string {
   const pesewas = convertToPesewas(amount);

@@ -1,3 +1,4 @@
+export { ApprovalNotice } from './components/ApprovalNotice';
 export { AboutScreen } from './screens/AboutScreen';
 export { AppearanceScreen } from './screens/AppearanceScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';

@@ -1,1 +1,50 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  approval: {
+    pendingMessage:
+      'We’re checking your business. You can send batches as soon as you’re approved.',
+    account: 'Account',
+    profile: 'Profile',
+    review: 'Review',
+    approved: 'Approved',
+    done: 'Done',
+    underWay: 'Under way',
+    needsChanges: 'Needs changes',
+  },
+  metrics: {
+    codCollected: 'COD collected',
+    codExpected: 'of {{amount}} expected',
+    deliveryCost: 'Delivery cost',
+    monthBatchCount: 'Batches this month',
+    thisMonth: 'This month',
+    batchCount_one: '{{formattedCount}} batch',
+    batchCount_other: '{{formattedCount}} batches',
+    delivered: 'Delivered',
+    failed: 'Failed',
+    success: 'Success',
+    openStatement: 'Opens the cash statement',
+    failedTitle: 'Your figures didn’t load',
+    savedOn: 'These figures are from {{date}}.',
+  },
+  recent: {
+    title: 'Recent batches',
+    seeAll: 'See all',
+    emptyMessage: 'Your batches will show here.',
+    earlierMessage: 'Your other batches are in the Batches tab.',
+    showMore: 'Show {{formattedCount}} more',
+  },
+  chart: {
+    title: 'Last 14 days',
+    total: 'All 14 days',
+    hint: 'Tap a day to see its stops.',
+    empty: 'No stops finished in these days.',
+    delivered: '{{formattedCount}} delivered',
+    failed: '{{formattedCount}} failed',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+  },
+  failures: {
+    title: 'Why stops failed',
+    none: 'No failed stops.',
+  },
+} as const;

@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { isConstraintViolation } from '../../db/errors.ts';
 import type { ServiceContext } from '../../dependencies.ts';
+import { createSearchText } from '../../domain/batch-search.ts';
 import { sumAmounts } from '../../domain/money.ts';
 import { AppError } from '../../errors.ts';
 import { publishBatchDeleted, publishBatchUpdated } from '../../realtime/publish.ts';
@@ -21,7 +22,6 @@ import {
 import { assertDraft, assertVersion, lockBatch, type BatchCommand } from './guards.ts';
 import { priceBatch } from './pricing.ts';
 import type { Batch, CreateBatchInput, DraftContent, UpdateBatchInput } from './schemas.ts';
-import { createSearchText } from './search.ts';
 
 interface PricedDraft extends DraftValues {
   stops: (StopInput & StopPricing)[];

@@ -1,5 +1,6 @@
 import type { PoolClient } from 'pg';
 import { getFirstRow, type Queryable } from '../../db/pool.ts';
+import type { SearchTerms } from '../../domain/batch-search.ts';
 import type { BatchStatus } from '../../domain/statuses.ts';
 import type { TimeRange } from '../../time/periods.ts';
 import type { BatchCursor } from './cursor.ts';
@@ -29,7 +30,7 @@ export interface BatchFilter {
   vendorId: string;
   createdRange: TimeRange;
   status?: BatchStatus;
-  search?: { referenceTerm: string; recipientTerm: string | null };
+  search?: SearchTerms;
   cursor?: BatchCursor;
   limit: number;
 }

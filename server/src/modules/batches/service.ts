@@ -1,4 +1,5 @@
 import type { ServiceContext } from '../../dependencies.ts';
+import { createSearchTerms } from '../../domain/batch-search.ts';
 import { AppError } from '../../errors.ts';
 import { publishBatchUpdated } from '../../realtime/publish.ts';
 import { getPeriodRange } from '../../time/periods.ts';
@@ -18,7 +19,6 @@ import type {
   ListBatchesQuery,
   SubmitBatchInput,
 } from './schemas.ts';
-import { createSearchTerm } from './search.ts';
 
 export async function getBatch(
   { pool }: ServiceContext,
@@ -39,7 +39,7 @@ export async function listBatches(
     vendorId,
     createdRange: getPeriodRange(period, clock.now()),
     status,
-    search: q ? { referenceTerm: q.toUpperCase(), recipientTerm: createSearchTerm(q) } : undefined,
+    search: q ? createSearchTerms(q) : undefined,
     cursor,
     // The extra row tells whether another page exists.
     limit: limit + 1,

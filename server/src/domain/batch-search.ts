@@ -1,13 +1,21 @@
-import { removePhoneSeparators } from '../../domain/phone.ts';
-import { normalizeSearchText } from '../../domain/search-text.ts';
-import type { StopInput } from '../stops/schemas.ts';
+import { removePhoneSeparators } from './phone.ts';
+import { normalizeSearchText } from './search-text.ts';
 
 const COUNTRY_CODE = '+233';
 
+interface Recipient {
+  recipientName: string;
+  recipientPhone: string;
+}
+
+/** A batch matches when its reference or its search text contains the respective term. */
+export interface SearchTerms {
+  referenceTerm: string;
+  recipientTerm: string | null;
+}
+
 /** Returns one line per distinct name and phone number, the latter in both of its forms. */
-export function createSearchText(
-  stops: readonly Pick<StopInput, 'recipientName' | 'recipientPhone'>[],
-): string {
+export function createSearchText(stops: readonly Recipient[]): string {
   const lines = new Set<string>();
   for (const { recipientName, recipientPhone } of stops) {
     lines.add(normalizeSearchText(recipientName));
@@ -18,10 +26,14 @@ export function createSearchText(
 }
 
 /** Returns the substring to look for in a batch's search text, or null when none is left. */
-export function createSearchTerm(query: string): string | null {
+function createRecipientTerm(query: string): string | null {
   const phoneText = removePhoneSeparators(query);
   const isPartOfPhoneNumber = /^\+?\d+$/.test(phoneText);
   return isPartOfPhoneNumber
     ? phoneText.replace(/^(\+|00)2330?/, COUNTRY_CODE)
     : normalizeSearchText(query).trim() || null;
+}
+
+export function createSearchTerms(query: string): SearchTerms {
+  return { referenceTerm: query.toUpperCase(), recipientTerm: createRecipientTerm(query) };
 }
