@@ -5,20 +5,19 @@ import { StyleSheet } from 'react-native';
 
 import { Button, FormTextField, Notice } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { useFieldRules } from '@/hooks/useFieldRules';
 import { useSignInMutation } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectSessionEndReason } from '@/store/slices/sessionSlice';
 
 import { AuthFrame } from '../components/AuthFrame';
 import { AuthSwitch } from '../components/AuthSwitch';
+import { EmailField } from '../components/EmailField';
 import { useCredentialsForm } from '../hooks/useCredentialsForm';
-import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from '../inputProps';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../inputProps';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const router = useRouter();
-  const rules = useFieldRules();
   const hasSessionExpired = useAppSelector(selectSessionEndReason) === 'expired';
   const [signIn] = useSignInMutation();
   const { form, submitForm } = useCredentialsForm((signInInput) =>
@@ -29,16 +28,7 @@ export function SignInScreen(): ReactElement {
   return (
     <AuthFrame title={t('signIn.title')}>
       {hasSessionExpired && <Notice tone="info" message={t('signIn.sessionExpired')} />}
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        rules={rules.email}
-        label={t('email')}
-        placeholder={t('emailPlaceholder')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} />
       <FormTextField
         {...CURRENT_PASSWORD_INPUT_PROPS}
         control={form.control}

@@ -11,8 +11,9 @@ import { useSignUpMutation } from '@/store/api';
 
 import { AuthFrame } from '../components/AuthFrame';
 import { AuthSwitch } from '../components/AuthSwitch';
+import { EmailField } from '../components/EmailField';
 import { useCredentialsForm } from '../hooks/useCredentialsForm';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
+import { NEW_PASSWORD_INPUT_PROPS } from '../inputProps';
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -28,16 +29,7 @@ export function SignUpScreen(): ReactElement {
 
   return (
     <AuthFrame title={t('signUp.title')}>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        rules={rules.email}
-        label={t('email')}
-        placeholder={t('emailPlaceholder')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} />
       <FormTextField
         {...NEW_PASSWORD_INPUT_PROPS}
         control={form.control}
