@@ -1,13 +1,19 @@
 import { SOCKET_CLOSE_CODES } from '../domain/realtime.ts';
+import { BroadcastQueue } from './broadcast-queue.ts';
 import type { RealtimeEvent } from './events.ts';
 import type { Notification } from './notifications.ts';
 import type { Subscriber } from './subscriber.ts';
 
-const HEARTBEAT_MESSAGE = JSON.stringify({ type: 'heartbeat' } satisfies RealtimeEvent);
+function encodeEvent(event: RealtimeEvent): Buffer {
+  return Buffer.from(JSON.stringify(event));
+}
+
+const HEARTBEAT_MESSAGE = encodeEvent({ type: 'heartbeat' });
 
 /** This instance's subscribers, and the rules for which of them a notification reaches. */
 export class SubscriberRegistry {
   private readonly subscribersByVendorId = new Map<string, Set<Subscriber>>();
+  private readonly broadcastQueue = new BroadcastQueue();
 
   add(subscriber: Subscriber): void {
     const { vendorId } = subscriber.session;
@@ -37,7 +43,7 @@ export class SubscriberRegistry {
     for (const subscriber of this.listAll()) {
       subscriber.ping();
       // React Native answers pings without telling the app, so the app needs a message of its own.
-      subscriber.send(HEARTBEAT_MESSAGE);
+      this.broadcastQueue.add(subscriber, HEARTBEAT_MESSAGE);
     }
   }
 
@@ -46,17 +52,18 @@ export class SubscriberRegistry {
   }
 
   private sendToVendor(vendorId: string, event: RealtimeEvent): void {
-    const message = JSON.stringify(event);
+    const message = encodeEvent(event);
     for (const subscriber of this.subscribersByVendorId.get(vendorId) ?? []) {
       if (event.type === 'vendor.updated') subscriber.access = event;
-      subscriber.send(message);
+      subscriber.enqueue(message);
+      subscriber.flush();
     }
   }
 
   private sendToCity(cityId: string, event: RealtimeEvent): void {
-    const message = JSON.stringify(event);
+    const message = encodeEvent(event);
     for (const subscriber of this.listAll()) {
-      if (subscriber.canSeeHeroesOf(cityId)) subscriber.send(message);
+      if (subscriber.canSeeHeroesOf(cityId)) this.broadcastQueue.add(subscriber, message);
     }
   }
 

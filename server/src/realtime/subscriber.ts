@@ -17,6 +17,7 @@ export class Subscriber {
   private readonly socket: Duplex;
   /** Null until the handshake completes. */
   private webSocket: WebSocket | null = null;
+  private readonly pendingMessages: Buffer[] = [];
   private isAwaitingPong = false;
 
   constructor(session: VendorSession, socket: Duplex) {
@@ -38,10 +39,22 @@ export class Subscriber {
   }
 
   /** A message before the handshake is dropped, since a client refetches when its socket opens. */
-  send(message: string): void {
+  enqueue(message: Buffer): void {
+    if (this.webSocket) this.pendingMessages.push(message);
+  }
+
+  /** Sends the pending messages as text frames, in one write. */
+  flush(): void {
     if (!this.webSocket) return;
-    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTE_COUNT) this.socket.destroy();
-    else this.webSocket.send(message);
+    if (this.webSocket.bufferedAmount > MAX_BUFFERED_BYTE_COUNT) {
+      this.socket.destroy();
+      return;
+    }
+    this.socket.cork();
+    for (const message of this.pendingMessages.splice(0)) {
+      this.webSocket.send(message, { binary: false });
+    }
+    this.socket.uncork();
   }
 
   /** Disconnects a client that did not answer the previous ping. */

@@ -1,4 +1,4 @@
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { getFirstRow, type Queryable } from '../../db/pool.ts';
 import type { HeroAvailability } from '../../domain/statuses.ts';
 import { BATCH_COLUMNS } from '../batches/queries.ts';
@@ -68,16 +68,19 @@ export async function updateAvailability(
   await client.query('UPDATE heroes SET availability = $2 WHERE id = $1', [heroId, availability]);
 }
 
-/** Returns null when no active hero has the token. */
+/**
+ * Returns null when no active hero has the token. Every rider request runs this, so its commit
+ * does not wait for the disk: a crash can lose only a timestamp.
+ */
 export async function updateLastSeenAt(
-  database: Queryable,
+  pool: Pool,
   tokenHash: Buffer,
   now: Date,
 ): Promise<{ heroId: string; previousLastSeenAt: string | null } | null> {
-  const { rows } = await database.query<{ heroId: string; previousLastSeenAt: string | null }>({
+  const { rows } = await pool.query<{ heroId: string; previousLastSeenAt: string | null }>({
     name: 'update-hero-last-seen-at',
     text: `UPDATE heroes SET last_seen_at = $2
-           FROM heroes AS previous
+           FROM heroes AS previous, set_config('synchronous_commit', 'off', true)
            WHERE heroes.token_hash = $1 AND heroes.active AND previous.id = heroes.id
            RETURNING heroes.id AS "heroId", previous.last_seen_at AS "previousLastSeenAt"`,
     values: [tokenHash, now],
