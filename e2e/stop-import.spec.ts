@@ -45,8 +45,11 @@ test('a list pasted offline survives a relaunch and is submitted after reconnect
   network,
 }) => {
   const vendor = await createVendor();
+  const savedResponses = ['/cities', '/zones', '/tariff'].map((path) =>
+    page.waitForResponse((response) => new URL(response.url()).pathname === path),
+  );
   await openApp(vendor);
-  await page.waitForLoadState('networkidle');
+  await Promise.all(savedResponses.map(async (response) => (await response).finished()));
   await network.goOffline();
 
   await pasteIntoNewBatch(page, createChatLines(5));

@@ -52,6 +52,7 @@ export function ImportFlow({ draft, startsWithClipboard }: ImportFlowProps): Rea
       1,
     ),
     startsWithClipboard,
+    onStart: () => setRefusal(null),
     onImport(rows, origin) {
       edits.saveRows(rows);
       if (hasRows)
@@ -59,7 +60,6 @@ export function ImportFlow({ draft, startsWithClipboard }: ImportFlowProps): Rea
           message: t('listAdded', { count: rows.length, total: formatCount(rows.length) }),
         });
       if (origin === 'typed') setTypedText('');
-      setRefusal(null);
       setView('review');
     },
     onRefuse: showInput,

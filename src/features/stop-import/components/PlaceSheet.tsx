@@ -55,7 +55,7 @@ export function PlaceSheet({
     ...places.flatMap((place) =>
       createActions(
         formatPlaceAddress(place),
-        createPin(place, 'vendor', isApproximatePlace(place), place.name),
+        createPin(place, 'vendor', isApproximatePlace(place), place),
       ),
     ),
     { icon: 'map-outline', label: t('place.map'), onPress: () => onOpen('map') },

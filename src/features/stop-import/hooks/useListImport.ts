@@ -25,6 +25,7 @@ interface ListImportOptions {
   context: ImportContext | null;
   nextListNumber: number;
   startsWithClipboard: boolean;
+  onStart: () => void;
   onImport: (rows: ImportRow[], origin: ListOrigin) => void;
   onRefuse: (code: ImportErrorCode) => void;
 }
@@ -57,7 +58,7 @@ function assertHasOrder(rows: readonly ImportRow[]): void {
 }
 
 export function useListImport(options: ListImportOptions): ListImport {
-  const { context, nextListNumber, startsWithClipboard, onImport, onRefuse } = options;
+  const { context, nextListNumber, startsWithClipboard, onStart, onImport, onRefuse } = options;
   const { files } = useServices();
   const [job, setJob] = useState<ImportJob | null>(
     startsWithClipboard ? { origin: 'clipboard', loadReader: readClipboard } : null,
@@ -100,6 +101,7 @@ export function useListImport(options: ListImportOptions): ListImport {
   }, [job, hasContext]);
 
   function startJob(origin: ListOrigin, loadReader: ImportJob['loadReader']): void {
+    onStart();
     setProgress(0);
     setJob({ origin, loadReader });
   }

@@ -47,7 +47,7 @@ it('does not reuse the last stop of a recipient who gives another address', () =
 it("marks a neighbourhood's centre as approximate", () => {
   expect(resolveLine('Kofi, 0550000302, Osu')).toMatchObject({
     source: 'place',
-    placeName: 'Osu',
+    place: { name: 'Osu', isNeighbourhood: true },
     isApproximate: true,
   });
 });

@@ -1,6 +1,6 @@
 import type { Point } from '@domain/geo';
 
-import type { AddressMatch, ParsedLocation } from '@/features/locations';
+import type { AddressMatch, ParsedLocation, Place } from '@/features/locations';
 import type { ImportPin, ImportRow, ImportRowFields } from '@/store/slices/drafts/importRow';
 
 import { agreesWithPastAddress } from './addressAgreement';
@@ -22,9 +22,12 @@ export function createPin(
   { lat, lng }: Point,
   source: ImportPin['source'],
   isApproximate: boolean,
-  placeName = '',
+  matchedPlace?: Place,
 ): ImportPin {
-  return { lat, lng, source, isApproximate, placeName };
+  const place = matchedPlace
+    ? { name: matchedPlace.name, isNeighbourhood: matchedPlace.category === 'neighbourhood' }
+    : null;
+  return { lat, lng, source, isApproximate, place };
 }
 
 /** Tries the row's own location, then the recipient's last stop, then a confident place match. */
@@ -43,7 +46,7 @@ export function resolvePin(row: ImportRowFields, sources: PinSources): ImportRow
 
   const match = sources.matchAddress(row.addressText);
   if (match.kind === 'confident')
-    return createPin(match.place, 'place', match.isApproximate, match.place.name);
+    return createPin(match.place, 'place', match.isApproximate, match.place);
   if (match.kind === 'ambiguous') return 'place_ambiguous';
   return span?.location.kind ?? 'place_not_found';
 }

@@ -31,9 +31,11 @@ export function formatCod(t: Translate, row: Pick<ImportRow, 'codStatus' | 'codA
   return row.codAmount > 0 ? t('row.cod', { amount: formatAmount(row.codAmount) }) : t('row.noCod');
 }
 
-export function describePin(t: Translate, { source, placeName, isApproximate }: ImportPin): string {
-  if (placeName) return t(isApproximate ? 'pin.approximatePlace' : 'pin.place', { placeName });
-  if (!isApproximate) return t(`pin.${source}`, { placeName });
+export function describePin(t: Translate, { source, place, isApproximate }: ImportPin): string {
+  const placeName = place?.name ?? '';
+  if (!isApproximate) return t(place ? 'pin.place' : `pin.${source}`, { placeName });
+  if (place)
+    return t(place.isNeighbourhood ? 'pin.neighbourhood' : 'pin.approximatePlace', { placeName });
   return t(source === 'recipient' ? 'pin.approximateRecipient' : 'pin.approximate');
 }
 

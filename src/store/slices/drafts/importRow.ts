@@ -43,8 +43,7 @@ export interface ImportRowFields {
 
 export interface ImportPin extends Point {
   source: 'link' | 'coordinates' | 'recipient' | 'place' | 'vendor';
-  /** The matched place, or ''. */
-  placeName: string;
+  place: { name: string; isNeighbourhood: boolean } | null;
   isApproximate: boolean;
 }
 
