@@ -4,22 +4,22 @@ import { readConfig } from '../../server/src/config.ts';
 import { ensureDatabase, LOCAL_DATABASE_URL } from '../../server/src/db/databases.ts';
 import { runMigrations } from '../../server/src/db/migrations.ts';
 import { createPool } from '../../server/src/db/pool.ts';
-import {
-  startHttpServer,
-  stopHttpServer,
-  waitForShutdownSignal,
-} from '../../server/src/http/server.ts';
+import { runInstance } from '../../server/src/instance.ts';
 import { createLogger } from '../../server/src/logger.ts';
 import { createFileMediaStore } from '../../server/src/media/media-store.ts';
-import { startRealtimeServer } from '../../server/src/realtime/server.ts';
+import { overrideIpAddressLimits } from '../../server/src/modules/rate-limits/limits.ts';
 import { systemClock } from '../../server/src/time/clock.ts';
 import { formatConnectionHelp } from './connection-help.ts';
 import { addCors } from './cors.ts';
+import { runRestartableSeed } from './restartable-seed.ts';
 import { printingMailer } from './printing-mailer.ts';
 import { logOutput } from './log-output.ts';
 import { SAMPLE_PASSWORD, SAMPLE_VENDORS } from './sample-vendors.ts';
 import { seedHistory } from './seed-history.ts';
 import { seedDatabase } from './seed.ts';
+
+/** The end-to-end and sync tests create all of their accounts from one address. */
+const ATTEMPTS_PER_IP_ADDRESS = 1_000_000;
 
 const config = readConfig({
   DATABASE_URL: LOCAL_DATABASE_URL,
@@ -36,18 +36,19 @@ try {
 await runMigrations(config.databaseUrl);
 
 const logger = createLogger(config.logLevel, logOutput);
-const pool = createPool(config.databaseUrl, logger);
-const mediaStore = createFileMediaStore(config.mediaDirectory);
-const dependencies = { pool, clock: systemClock, logger, mailer: printingMailer, mediaStore };
-await seedDatabase(dependencies);
-if (process.argv.includes('--sample-history')) await seedHistory(dependencies);
-
-const server = await startHttpServer(addCors(createApp(dependencies, config)), config);
-const realtimeServer = await startRealtimeServer(server, dependencies, config);
+const dependencies = {
+  pool: createPool(config.databaseUrl, logger),
+  clock: systemClock,
+  logger,
+  mailer: printingMailer,
+  mediaStore: createFileMediaStore(config.mediaDirectory),
+  rateLimits: overrideIpAddressLimits(ATTEMPTS_PER_IP_ADDRESS),
+};
+await runRestartableSeed(dependencies.pool, async () => {
+  await seedDatabase(dependencies);
+  if (process.argv.includes('--sample-history')) await seedHistory(dependencies);
+});
 const sampleEmails = SAMPLE_VENDORS.map(({ email }) => email).join(', ');
 console.log(`Sample logins (password ${SAMPLE_PASSWORD}): ${sampleEmails}`);
 
-await waitForShutdownSignal();
-await realtimeServer.stop();
-await stopHttpServer(server);
-await pool.end();
+await runInstance(addCors(createApp(dependencies, config)), dependencies, config);

@@ -65,6 +65,21 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_account_index ON sessions (account_id);
 
+-- An account has at most one code; requesting another replaces it.
+CREATE TABLE password_resets (
+  account_id uuid PRIMARY KEY REFERENCES accounts,
+  code_hash text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz(3) NOT NULL
+);
+
+-- rate-limiter-flexible requires these columns in this order. `expire` is in Unix milliseconds.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);
+
 CREATE TABLE vendors (
   id uuid PRIMARY KEY REFERENCES accounts,
   business_name text NOT NULL CHECK (char_length(business_name) BETWEEN 2 AND 80),
@@ -183,6 +198,15 @@ CREATE TABLE batches (
     CHECK ((status = 'cancelled') = (cancelled_at IS NOT NULL))
 );
 CREATE INDEX batches_vendor_index ON batches (vendor_id, created_at DESC, id DESC);
+CREATE INDEX batches_status_index ON batches (vendor_id, status, created_at DESC, id DESC)
+  WHERE status <> 'completed';
+-- Covers the Dashboard's sums, which would otherwise read a table page for almost every batch.
+CREATE INDEX batches_totals_index ON batches (vendor_id, created_at)
+  INCLUDE (delivered_count, failed_count, total_cod, cod_collected, total_cost)
+  WHERE status NOT IN ('draft', 'cancelled');
+-- Finds the batches that were open at some time in a range.
+CREATE INDEX batches_completion_index
+  ON batches (vendor_id, coalesce(completed_at, 'infinity'), created_at);
 CREATE INDEX batches_active_hero_index ON batches (hero_id)
   WHERE status IN ('assigned', 'in_progress');
 
@@ -229,7 +253,8 @@ CREATE TABLE stops (
   status_updated_at timestamptz(3) NOT NULL,
   erased_at timestamptz(3),
 
-  UNIQUE (batch_id, sequence),
+  -- Checked at the end of a statement, so that one UPDATE can reorder the stops.
+  UNIQUE (batch_id, sequence) DEFERRABLE,
   CONSTRAINT stops_have_recipient CHECK (
     erased_at IS NOT NULL OR num_nulls(recipient_name, recipient_phone, address_text, lat, lng) = 0
   ),
@@ -250,6 +275,38 @@ CREATE TABLE stop_status_history (
   PRIMARY KEY (stop_id, status)
 );
 
+-- Failed stops by the Accra date on which their batch was created, for the Dashboard.
+CREATE TABLE daily_failure_counts (
+  vendor_id uuid NOT NULL REFERENCES vendors,
+  accra_date date NOT NULL,
+  failure_reason text NOT NULL,
+  stop_count integer NOT NULL CHECK (stop_count > 0),
+  PRIMARY KEY (vendor_id, accra_date, failure_reason)
+);
+
+-- Every change to a vendor's recipients replaces `version` first, which also serializes them.
+CREATE TABLE recipient_lists (
+  vendor_id uuid PRIMARY KEY REFERENCES vendors,
+  version uuid NOT NULL DEFAULT gen_random_uuid()
+);
+
+-- One row per phone number in the vendor's submitted batches that are not cancelled.
+CREATE TABLE recipients (
+  vendor_id uuid NOT NULL,
+  phone phone_number NOT NULL,
+  -- Submitted stops are never deleted, and a foreign key would slow the deletion of draft stops.
+  last_stop_id uuid NOT NULL,
+  last_used_at timestamptz(3) NOT NULL,
+  delivery_count integer NOT NULL CHECK (delivery_count > 0),
+  PRIMARY KEY (vendor_id, phone)
+);
+CREATE INDEX recipients_recency_index ON recipients (vendor_id, last_used_at DESC, last_stop_id);
+
+-- Photos of deleted accounts whose files are not removed yet.
+CREATE TABLE discarded_photos (
+  key text PRIMARY KEY
+);
+
 -- The batch and stop ids of deleted drafts, so that a late request cannot recreate them.
 CREATE TABLE tombstones (
   id uuid PRIMARY KEY,
@@ -264,11 +321,4 @@ CREATE TABLE idempotency_keys (
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (vendor_id, key)
 );
-
--- Down Migration
-
-DROP TABLE idempotency_keys, tombstones, stop_status_history, stops, batches,
-  batch_reference_counters, hero_zones, heroes, device_tokens, vendors, sessions, accounts,
-  places, tariffs, zones, cities;
-DROP FUNCTION assert_vendor_approved;
-DROP DOMAIN phone_number, latitude, longitude, amount;
+CREATE INDEX idempotency_keys_age_index ON idempotency_keys (created_at);

@@ -54,6 +54,15 @@ export class AppError extends Error {
   }
 }
 
+export class RateLimitError extends AppError {
+  readonly retryAfterSeconds: number;
+
+  constructor(retryAfterSeconds: number) {
+    super('rate_limited', `Too many attempts; retry after ${retryAfterSeconds} seconds`);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
 const MAX_FIELDS_IN_DETAIL = 5;
 
 export function createValidationError(errors: FieldError[]): AppError {

@@ -1,26 +1,30 @@
 import { createApp } from './app.ts';
 import { readConfig, readSmtpConfig } from './config.ts';
+import { assertMigrated } from './db/migrations.ts';
 import { createPool } from './db/pool.ts';
-import { startHttpServer, stopHttpServer, waitForShutdownSignal } from './http/server.ts';
-import { createLogger } from './logger.ts';
+import { runInstance } from './instance.ts';
+import { createLogger, logUncaughtErrors } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
-import { createFileMediaStore } from './media/media-store.ts';
-import { startRealtimeServer } from './realtime/server.ts';
+import { assertWritable, createFileMediaStore } from './media/media-store.ts';
+import { RATE_LIMITS } from './modules/rate-limits/limits.ts';
 import { systemClock } from './time/clock.ts';
 
 const config = readConfig(process.env);
 const mailer = createSmtpMailer(readSmtpConfig(process.env));
 const logger = createLogger(config.logLevel);
-const pool = createPool(config.databaseUrl, logger);
-const mediaStore = createFileMediaStore(config.mediaDirectory);
-const dependencies = { pool, clock: systemClock, logger, mailer, mediaStore };
+logUncaughtErrors(logger);
 
-const server = await startHttpServer(createApp(dependencies, config), config);
-const realtimeServer = await startRealtimeServer(server, dependencies, config);
-logger.info({ address: server.address() }, 'server started');
+const dependencies = {
+  pool: createPool(config.databaseUrl, logger),
+  clock: systemClock,
+  logger,
+  mailer,
+  mediaStore: createFileMediaStore(config.mediaDirectory),
+  rateLimits: RATE_LIMITS,
+};
 
-await waitForShutdownSignal();
-await realtimeServer.stop();
-await stopHttpServer(server);
-await pool.end();
-logger.info('server stopped');
+// Without these checks an instance would report good health and fail the users' requests.
+await assertMigrated(dependencies.pool);
+await assertWritable(dependencies.mediaStore);
+
+await runInstance(createApp(dependencies, config), dependencies, config);

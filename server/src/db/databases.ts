@@ -1,4 +1,5 @@
 import pg from 'pg';
+import type { Queryable } from './pool.ts';
 
 // For development, tests and benchmarks. A production database is created by its administrator.
 
@@ -49,4 +50,22 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
+}
+
+/** Returns the tables that hold data, as quoted identifiers. */
+export async function listTables(database: Queryable): Promise<string[]> {
+  const { rows } = await database.query<{ name: string }>(
+    `SELECT quote_ident(tablename) AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'schema_migrations'
+     ORDER BY name`,
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** DELETE takes a few milliseconds on small tables, where TRUNCATE takes hundreds. */
+export async function deleteAllRows(database: Queryable): Promise<void> {
+  const tables = await listTables(database);
+  // Within one statement, foreign keys are checked after all the deletions.
+  const deletions = tables.map((table, index) => `deletion_${index} AS (DELETE FROM ${table})`);
+  await database.query(`WITH ${deletions.join(', ')} SELECT`);
 }

@@ -1,14 +1,18 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, transaction rollback, resources, operator intervention. */
-const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+/**
+ * The classes connection, transaction rollback, resources and operator intervention, a write to a
+ * primary that a failover has made read-only, and the idle transaction timeout.
+ */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|25006|25P03)/;
 
 const UNDEFINED_TABLE_SQLSTATE = '42P01';
 
 const NETWORK_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
 
 /** pg gives its own connection errors no code. */
-const CONNECTION_ERROR_MESSAGE = /^Connection terminated|when trying to connect|is not queryable/;
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|when trying to connect|is not queryable|^Query read timeout/;
 
 export function isDatabaseUnavailableError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQLSTATE.test(error.code ?? '');

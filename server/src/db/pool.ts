@@ -1,4 +1,10 @@
-import pg, { type Pool, type PoolClient, type QueryResult, type QueryResultRow } from 'pg';
+import pg, {
+  type Pool,
+  type PoolClient,
+  type PoolConfig,
+  type QueryResult,
+  type QueryResultRow,
+} from 'pg';
 import type { Logger } from 'pino';
 
 /** A pool, or the client of an open transaction. */
@@ -6,6 +12,19 @@ export type Queryable = Pool | PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+
+/** For a connection that drops silently, on which PostgreSQL's own timeout cannot be reported. */
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 5000;
+
+/** Releases the locks of an instance whose host stops without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+/**
+ * Every query reads one vendor's rows through an index. Compiling it or starting parallel workers
+ * takes longer than running it, and the default page cost, meant for spinning disks, leads to
+ * scans of every vendor's stops.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 /** Makes rows match the API's types: numbers for amounts and counts, ISO 8601 text for times. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -19,12 +38,16 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(databaseUrl: string, logger: Logger, overrides: PoolConfig = {}): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     types: createTypeParsers(),
+    ...overrides,
   });
   // An 'error' event without a listener ends the process. A client emits one when its connection
   // drops; the pool repeats it for an idle client, which the client's listener has already logged.

@@ -1,4 +1,13 @@
 import type { Pool, PoolClient } from 'pg';
+import { isDatabaseUnavailableError } from './errors.ts';
+
+/** Resolves to false when the connection is unusable. */
+function rollBack(client: PoolClient): Promise<boolean> {
+  return client.query('ROLLBACK').then(
+    () => true,
+    () => false,
+  );
+}
 
 export async function runInTransaction<Result>(
   pool: Pool,
@@ -12,9 +21,8 @@ export async function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true;
-    });
+    // Closing a connection also rolls back, and does not wait for one that has stopped answering.
+    isConnectionBroken = isDatabaseUnavailableError(error) || !(await rollBack(client));
     throw error;
   } finally {
     client.release(isConnectionBroken);

@@ -23,6 +23,8 @@ export function countCharacters(text: string): number {
 }
 
 export function getTextLengthError(text: string, limit: TextLimit): TextLengthError | null {
+  // A code point has at most two code units, so a huge text needs no counting.
+  if (text.length > 2 * limit.max) return 'too_long';
   const characterCount = countCharacters(text);
   if (characterCount < limit.min) return 'too_short';
   if (characterCount > limit.max) return 'too_long';

@@ -4,11 +4,13 @@ import type { AppDependencies } from '../dependencies.ts';
 import type { ErrorCode } from '../errors.ts';
 import { parseInput } from '../validation.ts';
 import { AUTHENTICATORS, type AuthKind, type CallerByAuthKind } from './authentication.ts';
-import { DEFAULT_BODY_FORMAT, type BodyFormat } from './body-formats.ts';
+import { DEFAULT_BODY_FORMAT, readBody, type BodyFormat } from './body-formats.ts';
 import type { ResponseFormat } from './response-formats.ts';
 
 interface RouteInput<Kind extends AuthKind, Params, Query, Headers, Body> {
   caller: CallerByAuthKind[Kind];
+  /** The client's, as the trusted proxies report it. */
+  ipAddress: string | undefined;
   params: Params;
   query: Query;
   headers: Headers;
@@ -75,10 +77,11 @@ export function defineRoute<
       const caller = await AUTHENTICATORS[auth](dependencies, request);
       const result = await handle(dependencies, {
         caller,
+        ipAddress: request.ip,
         params: parseDeclaredInput(params, request.params),
         query: parseDeclaredInput(query, request.query),
         headers: parseDeclaredInput(headers, readDeclaredHeaders(headers, request)),
-        body: parseDeclaredInput(body, body && (await bodyFormat.read(request, response))),
+        body: parseDeclaredInput(body, body && (await readBody(bodyFormat, request, response))),
       });
       response.status(contract.response.status).set('Cache-Control', 'no-store');
       await contract.response.send(response, result);

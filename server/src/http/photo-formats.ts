@@ -2,10 +2,11 @@ import { promisify } from 'node:util';
 import multer from 'multer';
 import { z } from 'zod';
 import { AppError, createValidationError } from '../errors.ts';
-import type { BodyFormat } from './body-formats.ts';
+import { KILOBYTE, MEGABYTE, type BodyFormat } from './body-formats.ts';
 import type { ResponseFormat } from './response-formats.ts';
 
-const MAX_PHOTO_BYTE_COUNT = 10 * 1024 * 1024;
+const MAX_PHOTO_BYTE_COUNT = 10 * MEGABYTE;
+const MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * KILOBYTE;
 
 export const photoSchema = z
   .custom<Buffer>((value) => Buffer.isBuffer(value), 'required')
@@ -17,7 +18,7 @@ export const photoSchema = z
 
 const parseForm = promisify(
   multer({
-    limits: { fileSize: MAX_PHOTO_BYTE_COUNT, files: 1, fields: 10, fieldSize: 1024 },
+    limits: { fileSize: MAX_PHOTO_BYTE_COUNT, files: 1, fields: 10, fieldSize: KILOBYTE },
   }).single('photo'),
 );
 
@@ -30,6 +31,7 @@ function convertUploadError(error: unknown): AppError {
 /** A multipart form with one file named `photo`. Its other fields arrive as strings. */
 export const PHOTO_BODY_FORMAT: BodyFormat = {
   contentType: 'multipart/form-data',
+  maxByteCount: MAX_PHOTO_BYTE_COUNT + MAX_FORM_OVERHEAD_BYTE_COUNT,
   async read(request, response) {
     try {
       await parseForm(request, response);

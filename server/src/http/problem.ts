@@ -2,8 +2,15 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isDatabaseUnavailableError } from '../db/errors.ts';
-import { AppError, createValidationError, ERROR_CATALOGUE, type ErrorCode } from '../errors.ts';
+import {
+  AppError,
+  createValidationError,
+  ERROR_CATALOGUE,
+  RateLimitError,
+  type ErrorCode,
+} from '../errors.ts';
 import { tariffSchema } from '../modules/cities/schemas.ts';
+import { createBodySizeError } from './body-formats.ts';
 
 export const PROBLEM_CONTENT_TYPE = 'application/problem+json';
 
@@ -28,9 +35,7 @@ export function convertToAppError(error: unknown): AppError {
 
   // Express and its body parser put a 4xx `status` on a request that they cannot read.
   const { status, limit } = Object(error) as { status?: number; limit?: number };
-  if (status === 413) {
-    return new AppError('payload_too_large', `The request body exceeds ${limit} bytes`);
-  }
+  if (status === 413) return createBodySizeError(limit);
   if (status !== undefined && status < 500) {
     return createValidationError([{ path: '', code: 'malformed' }]);
   }
@@ -52,6 +57,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       return;
     }
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
+    if (error instanceof RateLimitError) response.set('Retry-After', `${error.retryAfterSeconds}`);
     const problem: Problem = { title, status, code, detail: message, ...extensions };
     response.status(status).set('Cache-Control', 'no-store');
     response.type(PROBLEM_CONTENT_TYPE).json(problem);

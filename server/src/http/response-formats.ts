@@ -34,6 +34,27 @@ export function createCacheableJsonResponse<Result>(
   };
 }
 
+export interface VersionedBody<Body> {
+  /** Changes whenever the body does. It is read first, so it is never newer than the body. */
+  version: string;
+  loadBody: () => Promise<Body>;
+}
+
+/** Answers 304 without loading the body when `If-None-Match` names the current version. */
+export function createVersionedJsonResponse<Body>(
+  schema: z.ZodType<Body>,
+  cacheControl: 'private, no-cache' | 'no-store',
+): ResponseFormat<VersionedBody<Body>> {
+  return {
+    ...createJsonResponse(schema),
+    async send(response, { version, loadBody }) {
+      response.set({ 'Cache-Control': cacheControl, ETag: `W/"${version}"` });
+      if (response.req.fresh) response.status(304).end();
+      else response.json(await loadBody());
+    },
+  };
+}
+
 export const NO_CONTENT_RESPONSE: ResponseFormat<void> = {
   status: 204,
   send(response) {

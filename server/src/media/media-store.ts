@@ -40,3 +40,7 @@ export function createFileMediaStore(rootDirectory: string): MediaStore {
     remove: (key) => rm(getFilePath(key), { force: true }),
   };
 }
+
+export async function assertWritable(mediaStore: MediaStore): Promise<void> {
+  await mediaStore.remove(await mediaStore.save(Buffer.alloc(0)));
+}

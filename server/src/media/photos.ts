@@ -7,6 +7,9 @@ const MAX_STORED_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 78;
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No upload is decoded twice, so libvips' cache would only hold memory.
+sharp.cache(false);
+
 function rejectPhoto(code: 'invalid_image' | 'too_many_pixels'): never {
   throw createValidationError([{ path: 'photo', code }]);
 }

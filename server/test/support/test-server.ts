@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createApp } from '../../src/app.ts';
-import { dropDatabase } from '../../src/db/databases.ts';
+import { deleteAllRows, dropDatabase } from '../../src/db/databases.ts';
 import { runMigrations } from '../../src/db/migrations.ts';
 import { createPool } from '../../src/db/pool.ts';
 import type { AppDependencies } from '../../src/dependencies.ts';
@@ -14,6 +14,7 @@ import { startHttpServer, stopHttpServer } from '../../src/http/server.ts';
 import { createLogger } from '../../src/logger.ts';
 import type { Mail } from '../../src/mail/mailer.ts';
 import { createFileMediaStore } from '../../src/media/media-store.ts';
+import { RATE_LIMITS } from '../../src/modules/rate-limits/limits.ts';
 import { startRealtimeServer, type RealtimeServer } from '../../src/realtime/server.ts';
 import type { Clock } from '../../src/time/clock.ts';
 import { seedCities } from './cities.ts';
@@ -54,17 +55,6 @@ function createTestClock(): TestClock {
   };
 }
 
-/** DELETE takes a few milliseconds on tables this small, where TRUNCATE takes hundreds. */
-async function deleteAllRows({ pool }: TestServer): Promise<void> {
-  const { rows } = await pool.query<{ name: string }>(
-    `SELECT quote_ident(tablename) AS name FROM pg_tables
-     WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
-  );
-  // Within one statement, foreign keys are checked after all the deletions.
-  const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
-  await pool.query(`WITH ${deletions.join(', ')} SELECT`);
-}
-
 /**
  * Gives the calling test file a database and an HTTP server of its own. Each test starts with the
  * cities of `cities.ts` and no other data. The result's fields are set before the first test.
@@ -90,9 +80,10 @@ export function useTestServer(): TestServer {
 
   beforeEach(async () => {
     server.clock.set(START_TIME);
-    await deleteAllRows(server);
+    await deleteAllRows(server.pool);
     await seedCities(server);
     logLines.length = 0;
+    server.rateLimits = RATE_LIMITS;
     server.sentMails = [];
     server.mailer = { send: async (mail) => void server.sentMails.push(mail) };
   });

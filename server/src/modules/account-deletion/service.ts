@@ -4,18 +4,34 @@ import { AppError } from '../../errors.ts';
 import { verifyPassword } from '../auth/passwords.ts';
 import { endSessions } from '../auth/service.ts';
 import {
+  deleteDiscardedPhotoKeys,
+  discardPhotos,
   erasePersonalData,
   hasActiveBatch,
   lockAccount,
+  selectDiscardedPhotoKeys,
   selectPasswordHash,
-  selectPhotoKeys,
 } from './queries.ts';
 
+const PHOTO_PAGE_LENGTH = 500;
+
+/** Removes one page of deleted accounts' photos, and returns their number. */
+export async function removeDiscardedPhotos({
+  pool,
+  mediaStore,
+}: AppDependencies): Promise<number> {
+  const keys = await selectDiscardedPhotoKeys(pool, PHOTO_PAGE_LENGTH);
+  for (const key of keys) await mediaStore.remove(key);
+  await deleteDiscardedPhotoKeys(pool, keys);
+  return keys.length;
+}
+
 export async function deleteAccount(
-  { pool, clock, mediaStore }: AppDependencies,
+  dependencies: AppDependencies,
   accountId: string,
   password: string,
 ): Promise<void> {
+  const { pool, clock, logger } = dependencies;
   const isPasswordCorrect = await verifyPassword(
     password,
     await selectPasswordHash(pool, accountId),
@@ -26,10 +42,13 @@ export async function deleteAccount(
     await lockAccount(client, accountId);
     if (await hasActiveBatch(client, accountId)) throw new AppError('active_batches');
 
-    const photoKeys = await selectPhotoKeys(client, accountId);
+    await discardPhotos(client, accountId);
     await erasePersonalData(client, accountId, clock.now());
     await endSessions(client, accountId);
-    // Before the commit: after a failure here the keys still exist, so a retry finishes the job.
-    for (const key of photoKeys) await mediaStore.remove(key);
+  });
+
+  // The periodic cleanup removes the photos beyond this page, and those that fail here.
+  await removeDiscardedPhotos(dependencies).catch((error: unknown) => {
+    logger.error({ err: error }, 'discarded photos not removed');
   });
 }

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { createJsonResponse, NO_CONTENT_RESPONSE } from '../../http/response-formats.ts';
+import { runRateLimited } from '../rate-limits/service.ts';
 import { sessionSchema, signInInputSchema, signUpInputSchema } from './schemas.ts';
 import { signIn, signOut, signUp } from './service.ts';
 
@@ -12,8 +13,11 @@ export const authRoutes = [
     auth: 'none',
     body: signUpInputSchema,
     response: createJsonResponse(sessionSchema, 201),
-    errors: ['email_taken'],
-    handle: (context, { body }) => signUp(context, body),
+    errors: ['email_taken', 'rate_limited'],
+    handle: (dependencies, { ipAddress, body }) =>
+      runRateLimited(dependencies, { action: 'signUp', ipAddress, account: body.email }, () =>
+        signUp(dependencies, body),
+      ),
   }),
   defineRoute({
     operationId: 'signIn',
@@ -23,8 +27,11 @@ export const authRoutes = [
     auth: 'none',
     body: signInInputSchema,
     response: createJsonResponse(sessionSchema),
-    errors: ['invalid_credentials'],
-    handle: (context, { body }) => signIn(context, body),
+    errors: ['invalid_credentials', 'rate_limited'],
+    handle: (dependencies, { ipAddress, body }) =>
+      runRateLimited(dependencies, { action: 'signIn', ipAddress, account: body.email }, () =>
+        signIn(dependencies, body),
+      ),
   }),
   defineRoute({
     operationId: 'signOut',

@@ -79,14 +79,10 @@ export async function deleteDraft(client: PoolClient, batchId: string, now: Date
   await client.query('DELETE FROM batches WHERE id = $1', [batchId]);
 }
 
-/** Tells whether the id of a stored batch, or of one of its stops, has a tombstone. */
-export async function hasTombstone(client: PoolClient, batchId: string): Promise<boolean> {
-  const { rowCount } = await client.query(
-    `SELECT FROM tombstones
-     WHERE id = ANY($1::uuid || ARRAY(SELECT id FROM stops WHERE batch_id = $1))
-     LIMIT 1`,
-    [batchId],
-  );
+export async function hasTombstone(client: PoolClient, ids: readonly string[]): Promise<boolean> {
+  const { rowCount } = await client.query('SELECT FROM tombstones WHERE id = ANY($1) LIMIT 1', [
+    ids,
+  ]);
   return rowCount === 1;
 }
 

@@ -1,5 +1,4 @@
 import type { Pool, PoolClient } from 'pg';
-import { isConstraintViolation } from '../../db/errors.ts';
 import type { ServiceContext } from '../../dependencies.ts';
 import { createSearchText } from '../../domain/batch-search.ts';
 import { sumAmounts } from '../../domain/money.ts';
@@ -8,12 +7,11 @@ import { publishBatchDeleted, publishBatchUpdated } from '../../realtime/publish
 import { formatAccraDate } from '../../time/periods.ts';
 import { loadServiceArea } from '../cities/service.ts';
 import { runIdempotently, type IdempotentCommand } from '../idempotency/service.ts';
-import { deleteStops, insertStops } from '../stops/queries.ts';
-import type { StopInput, StopPricing } from '../stops/schemas.ts';
+import { selectDraftStops, type DraftStop } from '../stops/draft-queries.ts';
+import { replaceStops } from '../stops/service.ts';
 import { lockApprovedVendor } from '../vendors/service.ts';
 import {
   deleteDraft,
-  hasTombstone,
   incrementReferenceCounter,
   insertDraft,
   updateDraft,
@@ -24,7 +22,7 @@ import { priceBatch } from './pricing.ts';
 import type { Batch, CreateBatchInput, DraftContent, UpdateBatchInput } from './schemas.ts';
 
 interface PricedDraft extends DraftValues {
-  stops: (StopInput & StopPricing)[];
+  stops: DraftStop[];
 }
 
 /** Runs outside the batch's transaction, so that a large save does not hold the shared counter. */
@@ -49,21 +47,6 @@ async function priceDraft(
   };
 }
 
-async function storeStops(
-  client: PoolClient,
-  batchId: string,
-  draft: PricedDraft,
-  now: Date,
-): Promise<void> {
-  try {
-    await insertStops(client, batchId, draft.stops, now);
-  } catch (error) {
-    throw isConstraintViolation(error, 'stops_pkey') ? new AppError('id_conflict') : error;
-  }
-  // The inserts wait for a concurrent deletion of these ids, so its tombstones are visible by now.
-  if (await hasTombstone(client, batchId)) throw new AppError('id_conflict');
-}
-
 export async function createBatch(
   context: ServiceContext,
   command: IdempotentCommand & CreateBatchInput,
@@ -77,7 +60,7 @@ export async function createBatch(
     const draft = await priceDraft(client, vendor.cityId, command);
     const batch = await insertDraft(client, { id, reference, vendorId }, draft, now);
     if (!batch) throw new AppError('id_conflict');
-    await storeStops(client, id, draft, now);
+    await replaceStops(client, id, { storedStops: [], stops: draft.stops }, now);
     await publishBatchUpdated(client, batch, { requiresRefetch: true });
     return batch;
   });
@@ -95,8 +78,8 @@ export function updateBatch(
 
     const now = context.clock.now();
     const draft = await priceDraft(client, vendor.cityId, command);
-    await deleteStops(client, batch.id);
-    await storeStops(client, batch.id, draft, now);
+    const storedStops = await selectDraftStops(client, batch.id);
+    await replaceStops(client, batch.id, { storedStops, stops: draft.stops }, now);
     const updatedBatch = await updateDraft(client, batch.id, draft, now);
     await publishBatchUpdated(client, updatedBatch, { requiresRefetch: true });
     return updatedBatch;

@@ -4,7 +4,7 @@ import { calculateStopPrice } from '../../domain/pricing.ts';
 import { createValidationError } from '../../errors.ts';
 import type { City, Tariff } from '../cities/schemas.ts';
 import type { ServiceArea } from '../cities/service.ts';
-import type { StopPricing } from '../stops/schemas.ts';
+import type { Stop as StoredStop, StopPricing } from '../stops/schemas.ts';
 
 export interface BatchPricing {
   city: City;
@@ -12,26 +12,35 @@ export interface BatchPricing {
   totalCost: number;
 }
 
+type PricedStop<Stop> = Stop & StopPricing & Pick<StoredStop, 'sequence'>;
+
 interface BatchLocations<Stop extends Point> {
   pickupLat: number;
   pickupLng: number;
   stops: readonly Stop[];
 }
 
-/** Throws `validation_failed` with every location that is outside the service area. */
+/** Numbers and prices the stops. Throws `validation_failed` with each location outside the zones. */
 export function priceBatch<Stop extends Point>(
   { city, tariff, locateZone }: ServiceArea,
   locations: BatchLocations<Stop>,
-): BatchPricing & { stops: (Stop & StopPricing)[] } {
+): BatchPricing & { stops: PricedStop<Stop>[] } {
   const pickup = { lat: locations.pickupLat, lng: locations.pickupLng };
   const invalidPaths = locateZone(pickup) ? [] : ['pickupLat'];
-  const stops: (Stop & StopPricing)[] = [];
+  const stops: PricedStop<Stop>[] = [];
 
   for (const [index, stop] of locations.stops.entries()) {
     const zone = locateZone(stop);
     if (zone) {
       const { distanceKm, cost } = calculateStopPrice(pickup, stop, tariff);
-      stops.push({ ...stop, zoneId: zone.id, zoneName: zone.name, distanceKm, cost });
+      stops.push({
+        ...stop,
+        sequence: index + 1,
+        zoneId: zone.id,
+        zoneName: zone.name,
+        distanceKm,
+        cost,
+      });
     } else {
       invalidPaths.push(`stops.${index}.lat`);
     }

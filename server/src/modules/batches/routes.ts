@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../../errors.ts';
-import { createJsonBodyFormat } from '../../http/body-formats.ts';
+import { createJsonBodyFormat, MEGABYTE } from '../../http/body-formats.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createJsonResponse, NO_CONTENT_RESPONSE } from '../../http/response-formats.ts';
 import { idParamsSchema } from '../../validation.ts';
@@ -17,7 +17,7 @@ import {
 } from './schemas.ts';
 import { cancelBatch, getBatch, listBatches, submitBatch } from './service.ts';
 
-const DRAFT_BODY_FORMAT = createJsonBodyFormat('10mb');
+const DRAFT_BODY_FORMAT = createJsonBodyFormat(10 * MEGABYTE);
 
 export const BATCH_WRITE_ERRORS: ErrorCode[] = [
   'not_found',

@@ -1,5 +1,6 @@
+import type { PoolClient } from 'pg';
 import { getFirstRow, type Queryable } from '../../db/pool.ts';
-import type { TimeRange } from '../../time/periods.ts';
+import { formatAccraDate, type TimeRange } from '../../time/periods.ts';
 import { BATCH_COLUMNS } from '../batches/queries.ts';
 import type { Batch } from '../batches/schemas.ts';
 import { IS_BILLED_BATCH, IS_STOP_IN_RANGE } from '../reports/conditions.ts';
@@ -36,18 +37,34 @@ export async function selectTotals(
   return getFirstRow(result);
 }
 
+/** Call it in the transaction that fails `count` of the batch's stops. */
+export async function addFailureCount(
+  client: PoolClient,
+  batch: Batch,
+  { reason, count }: FailureReasonCount,
+): Promise<void> {
+  await client.query(
+    `INSERT INTO daily_failure_counts AS counts (vendor_id, accra_date, failure_reason, stop_count)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (vendor_id, accra_date, failure_reason)
+       DO UPDATE SET stop_count = counts.stop_count + excluded.stop_count`,
+    [batch.vendorId, formatAccraDate(new Date(batch.createdAt)), reason, count],
+  );
+}
+
+/** The range's bounds are midnights in Accra. */
 export async function selectFailureReasons(
   database: Queryable,
   vendorId: string,
   { start, end }: TimeRange,
 ): Promise<FailureReasonCount[]> {
   const { rows } = await database.query<FailureReasonCount>(
-    `SELECT failure_reason AS reason, count(*)
-     FROM batches JOIN stops ON stops.batch_id = batches.id
-     WHERE ${IS_CREATED_IN_PERIOD} AND failed_count > 0 AND failure_reason IS NOT NULL
+    `SELECT failure_reason AS reason, sum(stop_count) AS count FROM daily_failure_counts
+     WHERE vendor_id = $1
+       AND ($2::date IS NULL OR accra_date >= $2) AND ($3::date IS NULL OR accra_date < $3)
      GROUP BY reason
      ORDER BY count DESC, reason`,
-    [vendorId, start, end],
+    [vendorId, start && formatAccraDate(start), end && formatAccraDate(end)],
   );
   return rows;
 }
@@ -80,7 +97,7 @@ export async function selectRecentBatches(
     `SELECT ${BATCH_COLUMNS} FROM batches
      WHERE id IN (
        SELECT id FROM batches
-       WHERE vendor_id = $1 AND completed_at IS NULL AND status <> 'cancelled'
+       WHERE vendor_id = $1 AND status IN ('draft', 'submitted', 'assigned', 'in_progress')
        UNION ALL (
          SELECT id FROM batches
          WHERE ${IS_CREATED_IN_PERIOD} AND status IN ('completed', 'cancelled')

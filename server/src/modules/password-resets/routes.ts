@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
 import { NO_CONTENT_RESPONSE } from '../../http/response-formats.ts';
+import { runRateLimited } from '../rate-limits/service.ts';
 import { requestPasswordResetInputSchema, resetPasswordInputSchema } from './schemas.ts';
 import { requestPasswordReset, resetPassword } from './service.ts';
 
@@ -12,7 +13,13 @@ export const passwordResetRoutes = [
     auth: 'none',
     body: requestPasswordResetInputSchema,
     response: NO_CONTENT_RESPONSE,
-    handle: (dependencies, { body }) => requestPasswordReset(dependencies, body.email),
+    errors: ['rate_limited'],
+    handle: (dependencies, { ipAddress, body }) =>
+      runRateLimited(
+        dependencies,
+        { action: 'requestPasswordReset', ipAddress, account: body.email },
+        () => requestPasswordReset(dependencies, body.email),
+      ),
   }),
   defineRoute({
     operationId: 'resetPassword',
@@ -22,7 +29,12 @@ export const passwordResetRoutes = [
     auth: 'none',
     body: resetPasswordInputSchema,
     response: NO_CONTENT_RESPONSE,
-    errors: ['invalid_reset_code'],
-    handle: (context, { body }) => resetPassword(context, body),
+    errors: ['invalid_reset_code', 'rate_limited'],
+    handle: (dependencies, { ipAddress, body }) =>
+      runRateLimited(
+        dependencies,
+        { action: 'resetPassword', ipAddress, account: body.email },
+        () => resetPassword(dependencies, body),
+      ),
   }),
 ];

@@ -1,11 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { runInTransaction } from '../../db/transaction.ts';
-import type { AppDependencies, ServiceContext } from '../../dependencies.ts';
+import type { AppDependencies } from '../../dependencies.ts';
 import { RESET_CODE_LENGTH } from '../../domain/text.ts';
 import { AppError } from '../../errors.ts';
 import { createResetCodeMail } from '../../mail/messages.ts';
 import { hashPassword, verifyPassword } from '../auth/passwords.ts';
 import { endSessions } from '../auth/service.ts';
+import { clearAccountAttempts } from '../rate-limits/service.ts';
 import { claimResetAttempt, redeemPasswordReset, upsertPasswordReset } from './queries.ts';
 import type { ResetPasswordInput } from './schemas.ts';
 
@@ -36,13 +37,16 @@ export async function requestPasswordReset(
 }
 
 export async function resetPassword(
-  { pool, clock }: ServiceContext,
+  dependencies: AppDependencies,
   { email, code, password }: ResetPasswordInput,
 ): Promise<void> {
+  const { pool, clock } = dependencies;
   const reset = await claimResetAttempt(pool, email, MAX_ATTEMPT_COUNT, clock.now());
   const isCodeCorrect = await verifyPassword(code, reset?.codeHash);
   if (!reset || !isCodeCorrect) throw new AppError('invalid_reset_code');
 
+  // Someone who resets a password has usually just used up their sign-in attempts.
+  await clearAccountAttempts(dependencies, 'signIn', email);
   const passwordHash = await hashPassword(password);
   await runInTransaction(pool, async (client) => {
     const isRedeemed = await redeemPasswordReset(client, reset, passwordHash);

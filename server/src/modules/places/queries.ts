@@ -14,6 +14,15 @@ export async function selectPlaceList(database: Queryable, cityId: string): Prom
   return { items: places.rows, attribution: cities.rows[0]?.attribution ?? null };
 }
 
+/** An import replaces all of a city's rows, so their highest id identifies the list. */
+export async function selectPlaceListVersion(database: Queryable, cityId: string): Promise<string> {
+  const { rows } = await database.query<{ id: number }>(
+    'SELECT id FROM places WHERE city_id = $1 ORDER BY id DESC LIMIT 1',
+    [cityId],
+  );
+  return `${cityId}-${rows[0]?.id ?? 'empty'}`;
+}
+
 /** Returns the number of places that the city had before. A null attribution keeps the old one. */
 export async function replacePlaces(
   client: PoolClient,

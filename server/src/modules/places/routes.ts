@@ -1,7 +1,7 @@
 import { defineRoute } from '../../http/define-route.ts';
-import { createCacheableJsonResponse } from '../../http/response-formats.ts';
+import { createVersionedJsonResponse } from '../../http/response-formats.ts';
 import { cityQuerySchema } from '../cities/schemas.ts';
-import { selectPlaceList } from './queries.ts';
+import { selectPlaceList, selectPlaceListVersion } from './queries.ts';
 import { placeListSchema } from './schemas.ts';
 
 export const placeRoutes = [
@@ -12,7 +12,10 @@ export const placeRoutes = [
     path: '/places',
     auth: 'vendor',
     query: cityQuerySchema,
-    response: createCacheableJsonResponse(placeListSchema),
-    handle: ({ pool }, { query }) => selectPlaceList(pool, query.cityId),
+    response: createVersionedJsonResponse(placeListSchema, 'private, no-cache'),
+    handle: async ({ pool }, { query }) => ({
+      version: await selectPlaceListVersion(pool, query.cityId),
+      loadBody: () => selectPlaceList(pool, query.cityId),
+    }),
   }),
 ];

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/define-route.ts';
-import { createJsonResponse } from '../../http/response-formats.ts';
-import { selectRecipients } from './queries.ts';
+import { createVersionedJsonResponse } from '../../http/response-formats.ts';
+import { selectRecipientListVersion, selectRecipients } from './queries.ts';
 import { recipientListSchema } from './schemas.ts';
 
 export const recipientRoutes = [
@@ -10,9 +10,11 @@ export const recipientRoutes = [
     method: 'get',
     path: '/recipients',
     auth: 'vendor',
-    response: createJsonResponse(recipientListSchema),
+    // A phone's HTTP cache would keep the recipients after a sign-out.
+    response: createVersionedJsonResponse(recipientListSchema, 'no-store'),
     handle: async ({ pool }, { caller }) => ({
-      items: await selectRecipients(pool, caller.vendorId),
+      version: await selectRecipientListVersion(pool, caller.vendorId),
+      loadBody: async () => ({ items: await selectRecipients(pool, caller.vendorId) }),
     }),
   }),
 ];

@@ -15,7 +15,9 @@ const recipientSchema = z
     lng: coordinateSchema,
     isLocationApproximate: z.boolean(),
     instructions: z.string().nullable(),
-    deliveryCount: z.int().meta({ description: 'Stops in submitted batches, in any status.' }),
+    deliveryCount: z
+      .int()
+      .meta({ description: 'Stops in submitted batches that are not cancelled.' }),
     lastUsedAt: timestampSchema,
   })
   .meta({ id: 'Recipient' });

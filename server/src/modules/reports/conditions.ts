@@ -14,7 +14,7 @@ export const IS_FINISHED_STOP = `stops.status IN ('delivered', 'failed')`;
 export const IS_STOP_IN_RANGE = `
   batches.vendor_id = $1 AND ${IS_BILLED_BATCH}
   AND batches.created_at < $3::timestamptz + interval '1 day'
-  AND (batches.completed_at IS NULL OR batches.completed_at >= $2::timestamptz - interval '1 day')
+  AND coalesce(batches.completed_at, 'infinity') >= $2::timestamptz - interval '1 day'
   AND CASE
     WHEN ${IS_FINISHED_STOP} THEN stops.status_updated_at >= $2 AND stops.status_updated_at < $3
     ELSE $4::timestamptz >= $2 AND $4::timestamptz < $3

@@ -9,7 +9,12 @@ const CSV_RESPONSE: ResponseFormat<CsvExport> = {
   status: 200,
   content: { 'text/csv': { schema: z.string() } },
   // On a failure `pipeline` destroys the response, so a client cannot take a part for the whole.
-  send: (response, { fileName, chunks }) => pipeline(chunks, response.attachment(fileName)),
+  async send(response, { fileName, chunks }) {
+    await pipeline(chunks, response.attachment(fileName)).catch((error: NodeJS.ErrnoException) => {
+      const isCancelledByClient = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!isCancelledByClient) throw error;
+    });
+  },
 };
 
 export const reportRoutes = [

@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import { runInTransaction } from '../../db/transaction.ts';
+import { runInSnapshot, runInTransaction } from '../../db/transaction.ts';
 import type { ServiceContext } from '../../dependencies.ts';
 import { AppError } from '../../errors.ts';
 import { publishBatchUpdated } from '../../realtime/publish.ts';
@@ -33,9 +33,7 @@ export function listRiderBatches(
   { pool }: ServiceContext,
   heroId: string,
 ): Promise<RiderBatchList> {
-  return runInTransaction(pool, async (client) => {
-    // One snapshot, so that each batch's status and cash agree with its stops.
-    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
+  return runInSnapshot(pool, async (client) => {
     const items = [];
     for (const batch of await selectActiveBatches(client, heroId)) {
       items.push({ ...batch, stops: await selectStops(client, batch.id) });

@@ -4,6 +4,7 @@ import { canTransitionBatch } from '../../domain/statuses.ts';
 import { AppError } from '../../errors.ts';
 import { publishBatchUpdated } from '../../realtime/publish.ts';
 import type { Batch } from '../batches/schemas.ts';
+import { addFailureCount } from '../dashboard/queries.ts';
 import { publishHeroStates } from '../heroes/service.ts';
 import { updateBatchProgress } from './batch-queries.ts';
 import { selectBatchByReferenceForUpdate, type OperatorBatch } from './operator-queries.ts';
@@ -28,7 +29,9 @@ export function closeBatch(
     assertClosable(batch);
 
     const now = clock.now();
-    const failedCount = batch.failedCount + (await failOpenStops(client, batch.id, note, now));
+    const openStopCount = await failOpenStops(client, batch.id, note, now);
+    await addFailureCount(client, batch, { reason: 'other', count: openStopCount });
+    const failedCount = batch.failedCount + openStopCount;
     const closedBatch = await updateBatchProgress(
       client,
       batch.id,

@@ -8,7 +8,9 @@ import { AppError } from '../../errors.ts';
 import { storePhoto } from '../../media/photos.ts';
 import { publishStopUpdated } from '../../realtime/publish.ts';
 import type { Batch } from '../batches/schemas.ts';
+import { addFailureCount } from '../dashboard/queries.ts';
 import { publishHeroStates } from '../heroes/service.ts';
+import { refreshRecipientLocation } from '../recipients/queries.ts';
 import type { Stop } from '../stops/schemas.ts';
 import { updateBatchProgress, type BatchCounters } from './batch-queries.ts';
 import { lockHeroBatch } from './batch-service.ts';
@@ -90,6 +92,12 @@ async function writeStopChange(
 
   const stop = await updateStopStatus(client, previous.stop.id, change, now);
   const batch = await updateBatchProgress(client, stop.batchId, { ...counters, status }, now);
+  if (change.status === 'failed') {
+    await addFailureCount(client, batch, { reason: change.failureReason, count: 1 });
+  }
+  if (change.status !== 'in_transit') {
+    await refreshRecipientLocation(client, batch.vendorId, stop.recipientPhone);
+  }
   await publishStopUpdated(client, stop, batch);
   if (isCompleted) await publishHeroStates(client, [batch.heroId]);
   return { stop, batch };

@@ -1,6 +1,5 @@
-import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/pool.ts';
-import type { Stop, StopDetail, StopInput, StopList, StopPricing } from './schemas.ts';
+import type { Stop, StopDetail, StopList } from './schemas.ts';
 
 export const STOP_COLUMNS = `
   stops.id, stops.batch_id AS "batchId", stops.sequence, stops.recipient_name AS "recipientName",
@@ -67,71 +66,4 @@ export async function selectStopDetail(
     [stopId, vendorId],
   );
   return rows[0] ?? null;
-}
-
-/** A stop's index in `stops` determines its sequence. */
-export async function insertStops(
-  client: PoolClient,
-  batchId: string,
-  stops: readonly (StopInput & StopPricing)[],
-  now: Date,
-): Promise<void> {
-  await client.query(
-    `INSERT INTO stops (
-       batch_id, status_updated_at, id, recipient_name, recipient_phone, address_text, lat, lng,
-       is_location_approximate, zone_id, zone_name, distance_km, cost, cod_amount,
-       item_description, instructions, sequence
-     )
-     SELECT $1, $2, * FROM unnest(
-       $3::uuid[], $4::text[], $5::text[], $6::text[], $7::float8[], $8::float8[],
-       $9::boolean[], $10::uuid[], $11::text[], $12::numeric[], $13::numeric[], $14::numeric[],
-       $15::text[], $16::text[]
-     ) WITH ORDINALITY`,
-    [
-      batchId,
-      now,
-      stops.map((stop) => stop.id),
-      stops.map((stop) => stop.recipientName),
-      stops.map((stop) => stop.recipientPhone),
-      stops.map((stop) => stop.addressText),
-      stops.map((stop) => stop.lat),
-      stops.map((stop) => stop.lng),
-      stops.map((stop) => stop.isLocationApproximate),
-      stops.map((stop) => stop.zoneId),
-      stops.map((stop) => stop.zoneName),
-      stops.map((stop) => stop.distanceKm),
-      stops.map((stop) => stop.cost),
-      stops.map((stop) => stop.codAmount),
-      stops.map((stop) => stop.itemDescription),
-      stops.map((stop) => stop.instructions),
-    ],
-  );
-}
-
-/** Writes only the stops whose pricing differs from the stored one. */
-export async function updateStopPricing(
-  client: PoolClient,
-  stops: readonly (Pick<Stop, 'id'> & StopPricing)[],
-): Promise<void> {
-  await client.query(
-    `UPDATE stops
-     SET zone_id = pricing.zone_id, zone_name = pricing.zone_name,
-         distance_km = pricing.distance_km, cost = pricing.cost
-     FROM unnest($1::uuid[], $2::uuid[], $3::text[], $4::numeric[], $5::numeric[])
-       AS pricing (id, zone_id, zone_name, distance_km, cost)
-     WHERE stops.id = pricing.id
-       AND (stops.zone_id, stops.zone_name, stops.distance_km, stops.cost)
-        <> (pricing.zone_id, pricing.zone_name, pricing.distance_km, pricing.cost)`,
-    [
-      stops.map((stop) => stop.id),
-      stops.map((stop) => stop.zoneId),
-      stops.map((stop) => stop.zoneName),
-      stops.map((stop) => stop.distanceKm),
-      stops.map((stop) => stop.cost),
-    ],
-  );
-}
-
-export async function deleteStops(client: PoolClient, batchId: string): Promise<void> {
-  await client.query('DELETE FROM stops WHERE batch_id = $1', [batchId]);
 }
