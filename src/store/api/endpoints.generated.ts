@@ -689,7 +689,7 @@ export type Recipient = {
   lng: number | null;
   isLocationApproximate: boolean;
   instructions: string | null;
-  /** Stops in submitted batches, in any status. */
+  /** Stops in submitted batches that are not cancelled. */
   deliveryCount: number;
   lastUsedAt: string;
 };
