@@ -1,0 +1,1 @@
+export { HeroPickerScreen as default } from '@/features/heroes';

@@ -1,0 +1,1 @@
+export { BatchDetailScreen as default } from '@/features/batch-detail';

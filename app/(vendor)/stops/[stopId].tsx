@@ -1,0 +1,1 @@
+export { StopDetailScreen as default } from '@/features/batch-detail';

@@ -1,0 +1,1 @@
+export { HeroPickerScreen } from './screens/HeroPickerScreen';
