@@ -6,6 +6,11 @@ import { SimulatedRider } from './simulated-rider.ts';
 
 const STEP_INTERVAL_MS = 5000;
 
+function isConnectionRefused(error: unknown): boolean {
+  const { cause } = Object(error) as { cause?: NodeJS.ErrnoException };
+  return cause?.code === 'ECONNREFUSED';
+}
+
 async function simulateRider(apiUrl: string, hero: SampleHero): Promise<never> {
   const client = new RiderClient(apiUrl, getSampleHeroToken(hero.heroCode));
   const rider = new SimulatedRider(hero, client);
@@ -18,7 +23,9 @@ async function simulateRider(apiUrl: string, hero: SampleHero): Promise<never> {
       if (description) console.log(`${hero.heroCode} ${description}`);
       previousErrorText = '';
     } catch (error) {
-      // The API may be starting, or the vendor has just cancelled. The next step reads it again.
+      // The API is still starting.
+      if (isConnectionRefused(error)) continue;
+      // Usually the vendor has just cancelled or reassigned, which the next step will read.
       if (String(error) !== previousErrorText) console.warn(`${hero.heroCode}: ${String(error)}`);
       previousErrorText = String(error);
     }

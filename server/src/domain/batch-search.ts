@@ -1,7 +1,5 @@
-import { removePhoneSeparators } from './phone.ts';
+import { COUNTRY_CODE, removePhoneSeparators } from './phone.ts';
 import { normalizeSearchText } from './search-text.ts';
-
-const COUNTRY_CODE = '+233';
 
 interface Recipient {
   recipientName: string;

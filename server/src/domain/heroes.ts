@@ -1,10 +1,8 @@
-import { removePhoneSeparators } from './phone.ts';
+import { COUNTRY_CODE, removePhoneSeparators } from './phone.ts';
 import { normalizeSearchText } from './search-text.ts';
 
 /** A hero without a request for this long is shown with the time they were last seen. */
 export const HERO_INACTIVITY_THRESHOLD_MS = 15 * 60_000;
-
-const COUNTRY_CODE = '+233';
 
 export interface SearchableHero {
   fullName: string;
