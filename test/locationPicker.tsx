@@ -18,6 +18,8 @@ export async function renderPicker(
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   const props = { cityId: CITY.id, value: null, pickup: PICKUP_POINT, ...handlers, ...overrides };
   await renderComponent(<LocationPicker isVisible {...props} />, options);
+  // On iOS a modal waits for the dismissal of the previous one.
+  await screen.findByTestId('location-picker');
   await flushRequests();
   return handlers;
 }

@@ -75,6 +75,10 @@ describe('createRouteMapModel', () => {
     expect(createModel(stops).markers.map((marker) => marker.id)).toContain('stop-700');
   });
 
+  it('draws no route through several groups', () => {
+    expect(createModel(createStops(2, 'first'), createStops(2, 'second')).routes).toEqual([]);
+  });
+
   it('draws no route above MAX_ROUTE_STOP_COUNT stops', () => {
     expect(createModel(createStops(MAX_ROUTE_STOP_COUNT + 1)).routes).toEqual([]);
   });

@@ -80,13 +80,11 @@ export function createRouteMapModel(
       ? theme.tones[stop.tone].foreground
       : getGroupColor(theme.colorScheme, groupIndex),
   }));
-  const routes = groups
-    .map((group, groupIndex) => ({
-      id: String(groupIndex),
-      points: [pickup, ...group],
-      color: groups.length > 1 ? getGroupColor(theme.colorScheme, groupIndex) : theme.map.route,
-    }))
-    .filter(({ points }) => points.length > 1 && stops.length <= MAX_ROUTE_STOP_COUNT);
+  // Groups are not in delivery order, so lines through them would only hide their areas.
+  const hasRoute = groups.length === 1 && stops.length > 0 && stops.length <= MAX_ROUTE_STOP_COUNT;
+  const routes = hasRoute
+    ? [{ id: 'route', points: [pickup, ...groups.flat()], color: theme.map.route }]
+    : [];
   return { bounds, markers, routes, stopCount: stops.length };
 }
 
