@@ -165,7 +165,7 @@ test('an unsynced draft survives a 401 and syncs after the next sign-in', async 
 
   await signIn(page, vendor.email, vendor.password);
 
-  await expect(page.getByRole('button', { name: /Draft.*1 stop/ })).toBeVisible();
+  await expect(page.getByTestId('batch-card').filter({ hasText: '1 stop' })).toBeVisible();
   await expect.poll(() => listBatches(vendor)).toMatchObject([{ status: 'draft', stopCount: 1 }]);
 });
 
@@ -178,7 +178,9 @@ test('a batch is built and priced after an offline launch, and submitted once on
   const vendor = await createVendor();
   await vendor.createSubmittedBatch({ stops: [{ recipientName: 'Efua Mensah' }] });
   await openApp(vendor);
-  await page.waitForLoadState('networkidle');
+  await startBatch(page);
+  await expect(page.getByTestId('total-cost')).toContainText('GH₵0.00');
+  await pressButton(page, 'Back');
   await network.goOffline();
   await page.reload();
 

@@ -192,8 +192,8 @@ test('stop form', async ({ page, createVendor, openApp, capture }) => {
 test('split and move', async ({ page, createVendor, openApp, capture }) => {
   const vendor = await createVendor();
   const stops = Array.from({ length: 25 }, (_, index) => ({
-    lat: 5.58 + ((index * 7) % 25) * 0.004,
-    lng: -0.27 + ((index * 11) % 25) * 0.007,
+    lat: 5.63 + Math.sin(index * 2.4) * Math.sqrt(index + 1) * 0.01,
+    lng: -0.19 + Math.cos(index * 2.4) * Math.sqrt(index + 1) * 0.016,
   }));
   const draft = await vendor.createDraft({ stops });
   await openApp(vendor);

@@ -74,7 +74,7 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
         problems={problems}
         lock={lock}
         isReadOnly={isReadOnly}
-        onRefresh={refresh.refresh}
+        onRefresh={refresh}
       />
       <UnfinishedWork draft={draft} disabled={isReadOnly} />
       {draft.stops.length > 0 && (
@@ -113,9 +113,9 @@ export function BatchEditor({ draft, isGone, vendor }: BatchEditorProps): ReactE
         tariff={area.tariff}
         problems={problems}
         disabled={isReadOnly}
-        refresh={refresh}
         header={listHeader}
         footer={isCompact ? noteRow : null}
+        onRefresh={refresh}
       />
       <View
         style={isCompact && styles.compactControls}

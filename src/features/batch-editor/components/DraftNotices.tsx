@@ -9,8 +9,8 @@ import type { ServiceArea } from '@/hooks/useServiceArea';
 import { createLocalError } from '@/store/api/apiError';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasStorageError, type Draft } from '@/store/slices/drafts';
+import { createCountOptions } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import { findStopsWithProblem, getCurrentRejection, type DraftProblems } from '../draftProblems';
 import { openSplit, openStopForm } from '../draftRoutes';
 import type { DraftLock } from '../hooks/useDraftLock';

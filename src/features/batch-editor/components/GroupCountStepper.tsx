@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListItem, Text } from '@/components/ui';
 import { sizes } from '@/design-system';
+import { createCountOptions } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import { getMaxGroupCount, MIN_GROUP_COUNT } from '../splitPlan';
 
 interface GroupCountStepperProps {

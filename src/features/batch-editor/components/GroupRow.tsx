@@ -6,8 +6,8 @@ import { createThemedStyles, spacing, useTheme } from '@/design-system';
 import { getGroupColor } from '@/design-system/groupColors';
 import type { ServiceArea } from '@/hooks/useServiceArea';
 import { calculateTotalCod, calculateTotalCost, type DraftContent } from '@/store/slices/drafts';
+import { createCountOptions } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import { listZoneNames } from '../splitPlan';
 import { NumberBadge } from './NumberBadge';
 import { PricedLabels } from './PricedLabels';

@@ -1,17 +1,17 @@
 import type { Tariff } from '@domain/pricing';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { EmptyView } from '@/components/ui';
-import { spacing, useTheme } from '@/design-system';
+import { spacing } from '@/design-system';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Draft, DraftStop } from '@/store/slices/drafts';
 
 import type { DraftProblems } from '../draftProblems';
-import type { DraftRefresh } from '../hooks/useDraftRefresh';
+import { useDragReorder } from '../hooks/useDragReorder';
 import { useStopActions } from '../hooks/useStopActions';
 import { StopOptionsSheet } from './StopOptionsSheet';
 import { DRAG_DELAY_MS, StopRow } from './StopRow';
@@ -21,16 +21,14 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 /** In screen heights. Each mounted row holds gesture handlers, so the default of 21 is too costly. */
 const WINDOW_SIZE = 5;
 
-const getStopId = (stop: DraftStop): string => stop.id;
-
 interface StopListProps {
   draft: Draft;
   tariff: Tariff | undefined;
   problems: DraftProblems;
   disabled: boolean;
-  refresh: DraftRefresh;
   header: ReactElement;
   footer: ReactElement | null;
+  onRefresh: () => Promise<void>;
 }
 
 export function StopList({
@@ -38,25 +36,16 @@ export function StopList({
   tariff,
   problems,
   disabled,
-  refresh,
   header,
   footer,
+  onRefresh,
 }: StopListProps): ReactElement {
   const { t } = useTranslation('editor');
-  const { colors } = useTheme();
+  const refreshControlProps = usePullToRefresh(onRefresh);
   const actions = useStopActions(draftId);
   const [optionsStopId, setOptionsStopId] = useState<string | null>(null);
-  const [isDragging, setIsDragging] = useState(false);
+  const { isDragging, rowKeyVersion, listHandlers } = useDragReorder(actions.moveStop);
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
-
-  const handleDragStart = useCallback(() => {
-    'worklet';
-    scheduleOnRN(setIsDragging, true);
-  }, []);
-  const handleDragEnd = useCallback(() => {
-    'worklet';
-    scheduleOnRN(setIsDragging, false);
-  }, []);
 
   function renderStop({ item, index }: ListRenderItemInfo<DraftStop>): ReactElement {
     return (
@@ -80,7 +69,7 @@ export function StopList({
       <ReorderableList
         testID="stop-list"
         data={stops}
-        keyExtractor={getStopId}
+        keyExtractor={({ id }) => `${id}:${rowKeyVersion}`}
         renderItem={renderStop}
         windowSize={WINDOW_SIZE}
         panGesture={panGesture}
@@ -94,18 +83,12 @@ export function StopList({
         }
         refreshControl={
           <RefreshControl
+            {...refreshControlProps}
             // On Android a downward drag would also pull the refresh indicator.
-            enabled={!isDragging || refresh.isRefreshing}
-            refreshing={refresh.isRefreshing}
-            colors={[colors.primary]}
-            tintColor={colors.primary}
-            progressBackgroundColor={colors.surface}
-            onRefresh={refresh.refresh}
+            enabled={!isDragging || refreshControlProps.refreshing}
           />
         }
-        onDragStart={handleDragStart}
-        onDragEnd={handleDragEnd}
-        onReorder={({ from, to }) => actions.moveStop(from, to)}
+        {...listHandlers}
       />
       <StopOptionsSheet
         stops={stops}

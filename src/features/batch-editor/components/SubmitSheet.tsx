@@ -6,9 +6,8 @@ import { Card, ConfirmSheet, ListItem, Metric } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useAppSelector } from '@/store/hooks';
 import { NEW_STOP_FORM_KEY, selectStopForms, type Draft } from '@/store/slices/drafts';
-import { formatAmount } from '@/utils/format';
+import { createCountOptions, formatAmount } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import type { SubmitFlow } from '../hooks/useSubmitFlow';
 
 function UnfinishedWorkSummary({ draft }: { draft: Draft }): ReactElement {

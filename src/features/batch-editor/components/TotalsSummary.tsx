@@ -6,9 +6,8 @@ import { Icon, Metric, Skeleton, SkeletonGroup, Text, Touchable } from '@/compon
 import { sizes, spacing } from '@/design-system';
 import type { ServiceArea } from '@/hooks/useServiceArea';
 import { calculateTotalCod, type Draft } from '@/store/slices/drafts';
-import { formatAmount } from '@/utils/format';
+import { createCountOptions, formatAmount } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import { CostBreakdownSheet } from './CostBreakdownSheet';
 
 /** How many characters of the two totals fit side by side in large type on a narrow phone. */

@@ -5,8 +5,8 @@ import { Icon, ListItem, type IconName } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/design-system';
 import { useAppSelector } from '@/store/hooks';
 import { NEW_STOP_FORM_KEY, selectStopForms, type Draft } from '@/store/slices/drafts';
+import { createCountOptions } from '@/utils/format';
 
-import { createCountOptions } from '../countOptions';
 import { openImport, openStopForm } from '../draftRoutes';
 
 interface WorkRowProps {

@@ -17,7 +17,7 @@ import { buildStopFields, buildStopFieldsList } from '@test/draftFixtures';
 import { buildVendor, OUTSIDE_POINT, STOP_POINT } from '@test/fixtures';
 import { tapMapAt } from '@test/locationPicker';
 import { renderApp } from '@test/renderApp';
-import { advanceTime } from '@test/timers';
+import { advanceTime, flushRequests } from '@test/timers';
 
 const SYNC_DELAY_MS = 1_500;
 
@@ -106,8 +106,11 @@ describe('the stop list', () => {
 
   it('moves a dragged stop, with haptic feedback', async () => {
     const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi', 'Efua') });
+    const drop = { from: 2, to: 0 };
 
-    fireEvent(screen.getByTestId('stop-list'), 'reorder', { from: 2, to: 0 });
+    fireEvent(screen.getByTestId('stop-list'), 'dragEnd', drop);
+    await flushRequests();
+    fireEvent(screen.getByTestId('stop-list'), 'reorder', drop);
 
     expect(getRecipientNames(getDraft())).toEqual(['Efua', 'Ama', 'Kofi']);
     expect(Haptics.impactAsync).toHaveBeenCalled();

@@ -9,11 +9,11 @@ import { useServiceArea } from '@/hooks/useServiceArea';
 import { useToast } from '@/hooks/useToast';
 import { useVendor } from '@/hooks/useVendor';
 import type { Draft } from '@/store/slices/drafts';
+import { createCountOptions } from '@/utils/format';
 
 import { DraftGoneView } from '../components/DraftGoneView';
 import { SelectableStopRow } from '../components/SelectableStopRow';
 import { TooFewStopsView } from '../components/TooFewStopsView';
-import { createCountOptions } from '../countOptions';
 import { useDraftDivision } from '../hooks/useDraftDivision';
 import { useDraftLock } from '../hooks/useDraftLock';
 import { useRouteDraft } from '../hooks/useRouteDraft';
