@@ -4,7 +4,6 @@ import {
   type Draft,
   type StopForms,
 } from '@/store/slices/drafts';
-import { hasLocalOnlyWork } from '@/store/slices/drafts/draft';
 
 import { getCurrentRejection } from './draftProblems';
 

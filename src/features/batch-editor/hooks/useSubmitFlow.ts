@@ -7,8 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 import type { Batch } from '@/store/api';
 import { useAppStore } from '@/store/hooks';
-import { selectStopForms, type Draft } from '@/store/slices/drafts';
-import { hasLocalOnlyWork } from '@/store/slices/drafts/draft';
+import { hasLocalOnlyWork, selectStopForms, type Draft } from '@/store/slices/drafts';
 import { submitDraft } from '@/store/sync';
 
 import { findStopsWithProblem, type DraftProblems } from '../draftProblems';
