@@ -1,3 +1,4 @@
+import { getBundledPlaces } from './data';
 import { createPlaceIndex } from './search';
 import {
   indexRecentAddresses,
@@ -28,6 +29,12 @@ describe('parseQuery', () => {
 });
 
 describe('suggestPlaces', () => {
+  it('ranks the landmark in an address above its neighbourhood', () => {
+    const index = createPlaceIndex(getBundledPlaces('Accra'));
+
+    expect(suggestPlaces(index, 'East Legon, blue gate by A&C Mall')[0].name).toBe('A&C Mall');
+  });
+
   it('finds the place that a whole address mentions', () => {
     const place = { name: 'Dzorwulu', category: 'neighbourhood', area: null, ...point };
 

@@ -36,13 +36,12 @@ export function parseQuery(query: string, cityCenter: Point): ParsedQuery {
   return { location: match.location, searchText };
 }
 
-/** Falls back to the places that a whole address mentions, such as "blue gate by A&C Mall". */
+/** Also offers the place that a whole address points to, as in "Osu, blue gate by Papaye". */
 export function suggestPlaces(index: PlaceIndex, searchText: string): Place[] {
   const places = searchPlaces(index, searchText);
-  if (places.length > 0) return places;
   const match = matchAddress(index, searchText);
-  if (match.kind === 'confident') return [match.place];
-  return match.kind === 'ambiguous' ? match.candidates : [];
+  if (match.kind === 'confident' && !places.includes(match.place)) return [match.place, ...places];
+  return match.kind === 'ambiguous' && places.length === 0 ? match.candidates : places;
 }
 
 export interface SearchableAddress {

@@ -47,7 +47,7 @@ interface SuggestionListProps extends SearchShortcutsProps {
   onSelect: (selection: PinSelection) => void;
 }
 
-/** Covers the map while the search is open. It has at most 25 rows, so it is not virtualized. */
+/** Covers the map while the search is open. It has about 25 rows at most, so it is not virtualized. */
 export function SuggestionList(props: SuggestionListProps): ReactElement {
   const { suggestions, places, pickup, topOffset, onSelect, ...shortcutProps } = props;
   const { location, recentAddresses, hasQuery } = suggestions;
