@@ -1,7 +1,9 @@
 export { LocationPicker } from './components/LocationPicker';
 export { usePlaceIndex } from './hooks/usePlaceIndex';
-export { findLocationInText, parseLocationText, type ParsedLocation } from './parsing';
 export { isApproximatePlace, mergeAddressText, type PickedLocation } from './pinSelection';
+/** @public */
+export { findLocationInText, parseLocationText, type ParsedLocation } from './parsing';
+/** @public */
 export {
   createPlaceIndex,
   findNearestPlace,

@@ -1,2 +1,2 @@
 export { findLocationInText, parseLocationText } from './parseLocationText';
-export type { LocationSpan, ParsedLocation } from './types';
+export type { ParsedLocation } from './types';

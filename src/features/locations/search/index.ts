@@ -1,4 +1,4 @@
-export { findNearestPlace, formatPlaceAddress, type NearestPlace } from './findNearestPlace';
+export { findNearestPlace, formatPlaceAddress } from './findNearestPlace';
 export { matchAddress } from './matchAddress';
 export { createPlaceIndex, createPlaceIndexAsync } from './placeIndex';
 export { searchPlaces } from './searchPlaces';
