@@ -1,2 +1,3 @@
+/** @public */
 export { findLocationInText, parseLocationText } from './parseLocationText';
 export type { ParsedLocation } from './types';
