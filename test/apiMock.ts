@@ -64,6 +64,7 @@ export function mockDefaultResponses(vendor: Vendor | null): void {
   defaultResponses.onGet('/recipients').reply(200, { items: [] });
   defaultResponses.onGet('/batches').reply(200, { items: [], nextCursor: null });
   defaultResponses.onGet('/dashboard').reply(() => [200, buildDashboard()]);
+  defaultResponses.onGet('/heroes').reply(200, { items: [] });
   defaultResponses.onPost('/auth/logout').reply(204);
 }
 

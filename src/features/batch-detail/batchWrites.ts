@@ -1,6 +1,6 @@
 import { api, toApiError, type ApiError, type Batch } from '@/store/api';
 import { isTransientError } from '@/store/api/apiError';
-import { storeChangedBatch } from '@/store/api/batchCache';
+import { advanceStopListVersion, storeChangedBatch } from '@/store/api/batchCache';
 import { fetchBatch } from '@/store/sync/remoteBatch';
 import type { AppThunk } from '@/store/types';
 
@@ -41,6 +41,7 @@ export function sendBatchWrite(
   return async (dispatch) => {
     try {
       const changedBatch = await dispatch(requestWrite(batch, write, idempotencyKey));
+      if (changedBatch.version > batch.version) dispatch(advanceStopListVersion(changedBatch));
       dispatch(storeChangedBatch(changedBatch));
       return { status: 'applied', batch: changedBatch };
     } catch (thrown) {

@@ -48,7 +48,6 @@ export const batches = {
     offlineTitle: 'Not saved on this phone',
     offlineMessage: 'It will load as soon as you’re back online.',
   },
-  refreshFailed: 'This may be out of date.',
   detail: {
     title: 'Batch',
     menu: 'More actions',

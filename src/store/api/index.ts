@@ -13,6 +13,9 @@ export { toApiError, type ApiError } from './apiError';
 
 export type BatchFilter = Omit<ListBatchesApiArg, 'cursor'>;
 
+/** Live events keep a cached stop list current, which spares a download on the next visit. */
+const STOP_LIST_RETENTION_SECONDS = 15 * 60;
+
 async function storeReturnedVendor(
   _input: unknown,
   { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Vendor }> },
@@ -35,12 +38,16 @@ export const api = generatedApi
       listZones: { providesTags: ['ServiceArea'] },
       getTariff: { providesTags: ['ServiceArea'] },
       listRecipients: { providesTags: ['Recipients'] },
-      listHeroes: { providesTags: ['Heroes'] },
+      // The picker ranks heroes once, so it must not start from an earlier visit's list.
+      listHeroes: { providesTags: ['Heroes'], keepUnusedDataFor: 0 },
       getDashboard: { providesTags: ['Metrics', 'BatchList'] },
       getCashStatement: { providesTags: ['Metrics'] },
       listBatches: { providesTags: ['BatchList'] },
       getBatch: { providesTags: (_batch, _error, { id }) => [{ type: 'Batch', id }] },
-      listStops: { providesTags: (_stops, _error, { id }) => [{ type: 'StopList', id }] },
+      listStops: {
+        providesTags: (_stops, _error, { id }) => [{ type: 'StopList', id }],
+        keepUnusedDataFor: STOP_LIST_RETENTION_SECONDS,
+      },
       getStop: { providesTags: (_stop, _error, { id }) => [{ type: 'Stop', id }] },
     },
   })

@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { RefreshFailureNotice } from '@/components/business/RefreshFailureNotice';
 import { StopProgressBar } from '@/components/business/StopProgressBar';
 import { Chip, ChipRow, Divider, ListItem, SectionHeader, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
@@ -14,7 +15,6 @@ import { formatCoordinates, formatCount } from '@/utils/format';
 
 import type { Resource } from '../hooks/useBatch';
 import { BatchSummary } from './BatchSummary';
-import { RefreshErrorNotice } from './RefreshErrorNotice';
 import { StopListSkeleton } from './Skeletons';
 import { StopRow } from './StopRow';
 import { UnavailableView } from './UnavailableView';
@@ -69,7 +69,9 @@ export function BatchContent(props: BatchContentProps): ReactElement {
     [stops, statusFilter],
   );
   const showsStatus = batch.status !== 'draft' && batch.status !== 'cancelled';
-  const isStopListCurrent = stopList.data?.batchVersion === batch.version;
+  const areStopsOutdated =
+    stopList.data !== undefined && stopList.data.batchVersion < batch.version;
+  const hasRefreshFailed = Boolean(batchResource.error ?? (areStopsOutdated && stopList.error));
   const renderStop = useCallback(
     ({ item }: { item: Stop }) => <StopRow stop={item} showsStatus={showsStatus} />,
     [showsStatus],
@@ -85,9 +87,7 @@ export function BatchContent(props: BatchContentProps): ReactElement {
   const header = (
     <>
       <View style={[styles.inset, styles.summary]}>
-        <RefreshErrorNotice
-          resources={isStopListCurrent ? [batchResource] : [batchResource, stopList]}
-        />
+        {hasRefreshFailed && <RefreshFailureNotice onRetry={() => void batchResource.refetch()} />}
         <BatchSummary batch={batch} stops={stops} mapOverlay={mapOverlay} />
         <View style={styles.progress}>
           <SectionHeader

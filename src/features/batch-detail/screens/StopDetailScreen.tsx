@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import { RefreshFailureNotice } from '@/components/business/RefreshFailureNotice';
 import { Header, Screen } from '@/components/layout';
 import { Badge, Divider, ListItem } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
@@ -11,7 +12,6 @@ import { formatCount } from '@/utils/format';
 
 import { MessageRecipientBar } from '../components/MessageRecipientBar';
 import { ProofPhoto } from '../components/ProofPhoto';
-import { RefreshErrorNotice } from '../components/RefreshErrorNotice';
 import { StopSkeleton } from '../components/Skeletons';
 import { StopHistory } from '../components/StopHistory';
 import { StopSummary } from '../components/StopSummary';
@@ -56,7 +56,9 @@ export function StopDetailScreen(): ReactElement {
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl {...refreshProps} />}
       >
-        <RefreshErrorNotice resources={[resources.stop]} />
+        {resources.stop.error !== undefined && (
+          <RefreshFailureNotice onRetry={() => void resources.stop.refetch()} />
+        )}
         <StopSummary stop={stop} />
         <ProofPhoto stop={stop} />
         <StopHistory changes={stop.statusHistory} />

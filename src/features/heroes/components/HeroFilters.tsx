@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet, Chip, ChipRow, SearchField } from '@/components/ui';
-import { sizes, spacing } from '@/design-system';
+import { sizes } from '@/design-system';
 import { useServiceArea } from '@/hooks/useServiceArea';
 
 import type { BatchArea, HeroFilter } from '../heroRanking';

@@ -37,7 +37,6 @@ export function HeroPicker(props: HeroPickerProps): ReactElement {
   const { cityId } = batch;
   // The search and the other chips filter on the phone, so typing costs no request.
   const heroList = api.useListHeroesQuery(filter.isMyCityOnly ? { cityId } : {}, {
-    refetchOnMountOrArgChange: true,
     pollingInterval: LAST_SEEN_POLLING_INTERVAL_MS,
   });
   const heroes = heroList.currentData?.items;

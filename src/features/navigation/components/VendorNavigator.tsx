@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LiveUpdates } from '@/features/live';
 import { useServiceArea } from '@/hooks/useServiceArea';
 import { useVendor } from '@/hooks/useVendor';
 import { useListRecipientsQuery } from '@/store/api';
@@ -20,6 +21,7 @@ export function VendorNavigator(): ReactElement {
     <>
       <Stack screenOptions={useStackOptions()} />
       <OfflineDataLoader />
+      <LiveUpdates />
       <DraftNoticeSheet />
     </>
   );
