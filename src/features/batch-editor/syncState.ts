@@ -1,4 +1,5 @@
 import {
+  hasLocalOnlyWork,
   hasUnsyncedContent,
   isBlankDraft,
   type Draft,
