@@ -25,6 +25,11 @@ export function formatDate(timestamp: Timestamp, now: Timestamp = Date.now()): s
   return date.format(date.year() === convertToAccraTime(now).year() ? 'D MMM' : 'D MMM YYYY');
 }
 
+/** "Sat 9 Jan", with the year when it is not the year of `now`. */
+export function formatDateWithWeekday(timestamp: Timestamp, now: Timestamp = Date.now()): string {
+  return `${convertToAccraTime(timestamp).format('ddd')} ${formatDate(timestamp, now)}`;
+}
+
 /** Returns the date in Accra as `YYYY-MM-DD`. */
 export function getCalendarDate(timestamp: Timestamp): string {
   return convertToAccraTime(timestamp).format(CALENDAR_DATE_FORMAT);
@@ -36,6 +41,12 @@ export function isOnDate(timestamp: Timestamp, calendarDate: string): boolean {
 
 export function addDays(calendarDate: string, dayCount: number): string {
   return dayjs.utc(calendarDate).add(dayCount, 'day').format(CALENDAR_DATE_FORMAT);
+}
+
+/** Returns the first day of the month that is `monthOffset` months after that of `calendarDate`. */
+export function getMonthStart(calendarDate: string, monthOffset = 0): string {
+  const monthStart = dayjs.utc(calendarDate).startOf('month');
+  return monthStart.add(monthOffset, 'month').format(CALENDAR_DATE_FORMAT);
 }
 
 export function getHourOfDay(timestamp: Timestamp): number {

@@ -1,4 +1,6 @@
-export type DayPart = 'morning' | 'afternoon' | 'evening';
+import type { DailyStopCounts, Dashboard } from '@/store/api';
+
+type DayPart = 'morning' | 'afternoon' | 'evening';
 
 export function getDayPart(hour: number): DayPart {
   if (hour < 12) return 'morning';
@@ -16,4 +18,28 @@ export function formatSuccessRate(successRate: number | null): string {
 /** Returns `part` as a style percentage of `whole`, at most 100%. */
 export function getPercentage(part: number, whole: number): `${number}%` {
   return `${part > 0 ? Math.min(1, part / whole) * 100 : 0}%`;
+}
+
+type StopCounts = Omit<DailyStopCounts, 'date'>;
+
+export function countFinishedStops({ deliveredCount, failedCount }: StopCounts): number {
+  return deliveredCount + failedCount;
+}
+
+export function sumStopCounts(days: readonly StopCounts[]): StopCounts {
+  return {
+    deliveredCount: days.reduce((total, day) => total + day.deliveredCount, 0),
+    failedCount: days.reduce((total, day) => total + day.failedCount, 0),
+  };
+}
+
+/** False until a stop has finished in the period or on a day of the chart. */
+export function hasStatistics(dashboard: Dashboard): boolean {
+  return [dashboard, ...dashboard.dailyStopCounts].some((counts) => countFinishedStops(counts) > 0);
+}
+
+/** Returns a round, even number of at least `largestCount`, so that half of it is whole too. */
+export function getAxisMaximum(largestCount: number): number {
+  const step = Math.max(2, 2 * 10 ** (String(largestCount).length - 2));
+  return Math.max(step, Math.ceil(largestCount / step) * step);
 }

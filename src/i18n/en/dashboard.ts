@@ -36,8 +36,7 @@ export const dashboard = {
   chart: {
     title: 'Last 14 days',
     total: 'All 14 days',
-    hint: 'Tap a day to see its stops.',
-    empty: 'No stops finished in these days.',
+    day: '{{date}}: {{deliveredCount}} delivered, {{failedCount}} failed',
     delivered: '{{formattedCount}} delivered',
     failed: '{{formattedCount}} failed',
     previousDay: 'Previous day',
@@ -46,5 +45,7 @@ export const dashboard = {
   failures: {
     title: 'Why stops failed',
     none: 'No failed stops.',
+    count_one: '{{formattedCount}} stop',
+    count_other: '{{formattedCount}} stops',
   },
 } as const;

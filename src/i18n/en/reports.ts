@@ -1,1 +1,61 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Cash statement',
+  range: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    week: 'Last 7 days',
+    month: 'This month',
+    custom: 'Choose dates',
+  },
+  picker: {
+    title: 'Choose dates',
+    firstDayHint: 'Tap the first day.',
+    lastDayHint: 'Tap the last day, or keep this one day.',
+    restartHint: 'Tap a day to start again.',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    show: 'Show {{dates}}',
+    showNothing: 'Show statement',
+  },
+  cashCollected: 'Cash collected',
+  line: {
+    codExpected: 'Expected',
+    codOutstanding: 'Still out',
+    codFailed: 'Failed stops',
+    codShort: 'Paid short',
+    codOver: 'Paid over',
+    codCollected: 'Collected',
+  },
+  counts: {
+    delivered: '{{formattedCount}} delivered',
+    failed: '{{formattedCount}} failed',
+    open: '{{formattedCount}} to go',
+  },
+  deliveryCost: 'Delivery cost',
+  deliveryCostNote: 'Not taken out of the cash above. A failed stop still costs its fee.',
+  datingRule: 'A stop counts on the day it finished. Stops still to go count today.',
+  comparison: {
+    dashboard: 'The Dashboard shows {{amount}} because it goes by the day a batch was created.',
+    fromEarlierBatches: 'This statement includes {{amount}} collected on earlier batches.',
+    collectedLater: 'This statement leaves out {{amount}} that was collected on a later day.',
+  },
+  heroes: { title: 'By hero', noHero: 'No hero yet' },
+  differences: {
+    title: 'Short and over payments',
+    none: 'Every delivered stop was paid in full.',
+    paid: 'Paid {{collected}} of {{expected}}',
+    stop: '{{reference}}, stop {{sequence}}',
+    short: '{{amount}} short',
+    over: '{{amount}} over',
+  },
+  empty: {
+    title: 'No stops for {{dates}}',
+    message: 'Cash shows here as your heroes deliver.',
+    action: 'Choose other dates',
+  },
+  export: {
+    action: 'Export CSV',
+    offline: 'Connect to the internet to export.',
+    shareFailed: 'The file couldn’t be shared. Check your phone’s storage and try again.',
+  },
+} as const;

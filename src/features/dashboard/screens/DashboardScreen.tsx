@@ -12,9 +12,12 @@ import { useToday } from '@/hooks/useToday';
 import { useGetVendorQuery } from '@/store/api';
 
 import { ApprovalBanner } from '../components/ApprovalBanner';
+import { DailyStopChart } from '../components/DailyStopChart';
+import { FailureReasons } from '../components/FailureReasons';
 import { GreetingHeader } from '../components/GreetingHeader';
 import { PeriodFigures } from '../components/PeriodFigures';
 import { RecentBatches } from '../components/RecentBatches';
+import { hasStatistics } from '../figures';
 import { useDashboard } from '../hooks/useDashboard';
 
 export function DashboardScreen(): ReactElement {
@@ -54,6 +57,12 @@ export function DashboardScreen(): ReactElement {
           </Text>
         )}
         <RecentBatches dashboard={dashboard} period={period} today={today} />
+        {dashboard.figures && hasStatistics(dashboard.figures) && (
+          <>
+            <DailyStopChart days={dashboard.figures.dailyStopCounts} />
+            <FailureReasons reasons={dashboard.figures.failureReasons} period={period} />
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { CashStatementScreen as default } from '@/features/reports';

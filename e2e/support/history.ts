@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator, Page } from '@playwright/test';
+
+import type { Batch, StopInput, StopList } from '@/store/api';
+
+import type { ServiceContext } from '../../server/src/dependencies.ts';
+import type { FailureReason } from '../../server/src/domain/statuses.ts';
+import { createBatch } from '../../server/src/modules/batches/draft-service.ts';
+import { createBatchInputSchema } from '../../server/src/modules/batches/schemas.ts';
+import { submitBatch } from '../../server/src/modules/batches/service.ts';
+import { addDays } from '../../server/src/time/clock.ts';
+import { getAccraDayStart } from '../../server/src/time/periods.ts';
+import { buildStopInputs, PICKUP } from '../harness/sampleStops.ts';
+import type { VendorApi } from '../harness/VendorApi.ts';
+import type { Rider } from './rider.ts';
+
+/** The amount that the hero collects, or why the stop fails. */
+export type StopOutcome = number | FailureReason;
+
+/** Returns the last midnight in Accra, moved by `dayOffset` days and `offsetMs`. */
+export function getAccraMidnight(dayOffset: number, offsetMs = 0): Date {
+  return new Date(addDays(getAccraDayStart(new Date()), dayOffset).getTime() + offsetMs);
+}
+
+/** Creates and submits a batch through the server's services, with their clock at `createdAt`. */
+export async function submitBatchAt(
+  operator: ServiceContext,
+  vendor: VendorApi,
+  createdAt: Date,
+  stops: Partial<StopInput>[] = [{}],
+): Promise<Batch> {
+  const context = { ...operator, clock: { now: () => createdAt } };
+  const { vendorId } = vendor.session;
+  const input = createBatchInputSchema.parse({
+    id: randomUUID(),
+    ...PICKUP,
+    stops: buildStopInputs(stops),
+  });
+  const { id: batchId, version, totalCost } = await createBatch(context, { vendorId, ...input });
+  return submitBatch(context, { vendorId, batchId, version, expectedTotalCost: totalCost });
+}
+
+/** Assigns `batch` to `rider`, who finishes its first stops with `outcomes`. */
+export async function finishStops(
+  vendor: VendorApi,
+  rider: Rider,
+  batch: Batch,
+  outcomes: StopOutcome[],
+): Promise<void> {
+  await rider.assignBatch(vendor, batch);
+  const { items: stops } = await vendor.request<StopList>('GET', `/batches/${batch.id}/stops`);
+  for (const [index, { id }] of stops.entries()) {
+    const outcome = outcomes[index];
+    if (outcome === undefined) return;
+    await rider.startStop(id);
+    await (typeof outcome === 'number'
+      ? rider.deliverStop(id, outcome)
+      : rider.failStop(id, outcome));
+  }
+}
+
+/** Both tabs stay mounted, so rows are looked up within one screen. */
+export function getBatchCards(page: Page, screen: 'dashboard' | 'batches'): Locator {
+  return page.getByTestId(screen).getByTestId('batch-card');
+}
+
+export function pressChip(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function searchBatches(page: Page, query: string): Promise<void> {
+  await page.getByRole('button', { name: 'Search batches' }).click();
+  await page.getByRole('searchbox').fill(query);
+}
+
+/** Aligns the top of `locator` with the top of its scroll view. */
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}

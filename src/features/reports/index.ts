@@ -1,0 +1,1 @@
+export { CashStatementScreen } from './screens/CashStatementScreen';
