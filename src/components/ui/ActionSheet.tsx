@@ -31,7 +31,7 @@ export function ActionSheet({ visible, title, actions, onClose }: ActionSheetPro
     <ModalSheet visible={visible} title={title} onClose={onClose}>
       <View>
         {actions.map((action, index) => (
-          <Fragment key={action.label}>
+          <Fragment key={index}>
             {index > 0 && <Divider />}
             <ListItem
               role={action.selected === undefined ? 'button' : 'radio'}

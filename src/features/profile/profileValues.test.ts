@@ -2,7 +2,7 @@ import { buildVendor } from '@test/fixtures';
 
 import {
   EMPTY_PROFILE_VALUES,
-  revokesApproval,
+  requiresReview,
   toProfileValues,
   toVendorInput,
 } from './profileValues';
@@ -34,15 +34,21 @@ describe('toVendorInput', () => {
   });
 });
 
-describe('revokesApproval', () => {
+describe('requiresReview', () => {
   it.each([{ businessName: 'Osu Grill' }, { cityId: 'city-kumasi' }])('is true for %j', (edit) => {
-    expect(revokesApproval(vendor, toVendorInput({ ...values, ...edit }))).toBe(true);
+    expect(requiresReview(vendor, toVendorInput({ ...values, ...edit }))).toBe(true);
   });
 
   it.each([{ contactName: 'Ama Owusu' }, { businessName: ` ${vendor.businessName} ` }])(
     'is false for %j',
     (edit) => {
-      expect(revokesApproval(vendor, toVendorInput({ ...values, ...edit }))).toBe(false);
+      expect(requiresReview(vendor, toVendorInput({ ...values, ...edit }))).toBe(false);
     },
   );
+
+  it('is false for a suspended vendor', () => {
+    const input = toVendorInput({ ...values, businessName: 'Osu Grill' });
+
+    expect(requiresReview({ ...vendor, approvalStatus: 'suspended' }, input)).toBe(false);
+  });
 });

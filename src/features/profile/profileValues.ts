@@ -56,9 +56,9 @@ export function toVendorInput(values: ProfileValues): VendorInput {
   };
 }
 
-/** True when saving `input` takes an approved vendor back to `pending`. */
-export function revokesApproval(vendor: Vendor, input: VendorInput): boolean {
+/** True when `input` has a name or city that needs approval. No edit lifts a suspension. */
+export function requiresReview(vendor: Vendor, input: VendorInput): boolean {
   const hasIdentityChanged =
     input.businessName !== vendor.businessName || input.cityId !== vendor.cityId;
-  return vendor.approvalStatus === 'approved' && hasIdentityChanged;
+  return vendor.approvalStatus !== 'suspended' && hasIdentityChanged;
 }

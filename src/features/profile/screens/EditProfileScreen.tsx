@@ -4,20 +4,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScrollView, Header, Screen } from '@/components/layout';
-import { ConfirmSheet, ErrorView, Notice } from '@/components/ui';
+import { ConfirmSheet, Notice } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
-import { useGetVendorQuery, useListCitiesQuery, type Vendor } from '@/store/api';
+import { useVendor } from '@/hooks/useVendor';
+import { useListCitiesQuery, type Vendor } from '@/store/api';
 
 import { ApprovalNotice } from '../components/ApprovalNotice';
 import { ProfileFields } from '../components/ProfileFields';
-import { ProfileFormSkeleton } from '../components/ProfileSkeletons';
 import { SaveProfileBar } from '../components/SaveProfileBar';
 import { useSaveProfile } from '../hooks/useSaveProfile';
 import {
-  revokesApproval,
+  requiresReview,
   toProfileValues,
   toVendorInput,
   type ProfileValues,
@@ -25,17 +24,12 @@ import {
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
-  const getErrorMessage = useErrorMessage();
-  const { data: vendor, isError, error, refetch } = useGetVendorQuery();
+  const vendor = useVendor();
 
   return (
     <Screen>
       <Header title={t('editing.title')} />
       {vendor && <EditForm vendor={vendor} />}
-      {!vendor && !isError && <ProfileFormSkeleton />}
-      {!vendor && isError && (
-        <ErrorView message={getErrorMessage(error)} onRetry={() => void refetch()} />
-      )}
     </Screen>
   );
 }
@@ -71,7 +65,7 @@ function EditForm({ vendor }: { vendor: Vendor }): ReactElement {
   }
 
   async function submitValues(values: ProfileValues): Promise<void> {
-    if (revokesApproval(vendor, toVendorInput(values))) setIsConfirmingReview(true);
+    if (requiresReview(vendor, toVendorInput(values))) setIsConfirmingReview(true);
     else await saveChanges();
   }
 

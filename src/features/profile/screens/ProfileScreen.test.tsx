@@ -1,3 +1,4 @@
+import { apiMock, respondWithProblem } from '@test/apiMock';
 import { buildVendor, PICKUP_POINT } from '@test/fixtures';
 import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
@@ -40,6 +41,16 @@ it('shows the saved profile under the banner after an offline launch', async () 
   await renderApp({ url, isOnline: false });
 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.getByText('Restaurant · Accra')).toBeOnTheScreen();
+});
+
+it('offers a retry above the saved profile when it cannot be refreshed', async () => {
+  (await renderApp({ url })).unmount();
+  apiMock.onGet('/vendor').reply(respondWithProblem(500, 'internal_error'));
+
+  await renderApp({ url });
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(screen.getByText('Restaurant · Accra')).toBeOnTheScreen();
 });
 

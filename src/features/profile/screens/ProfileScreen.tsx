@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 
+import { RefreshFailureNotice } from '@/components/business/RefreshFailureNotice';
 import { Header, Screen } from '@/components/layout';
-import { Button, ErrorView, ListItem } from '@/components/ui';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Button, ListItem } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useGetVendorQuery } from '@/store/api';
 import { useAppSelector } from '@/store/hooks';
 import { selectAppearance } from '@/store/slices/preferencesSlice';
 
 import { ListSection } from '../components/ListSection';
-import { ProfileSummarySkeleton } from '../components/ProfileSkeletons';
 import { ProfileSummary } from '../components/ProfileSummary';
 import { SettingsPage } from '../components/SettingsPage';
 import { SignOutButton } from '../components/SignOutButton';
@@ -20,9 +19,8 @@ import { SignOutButton } from '../components/SignOutButton';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const router = useRouter();
-  const getErrorMessage = useErrorMessage();
   const appearance = useAppSelector(selectAppearance);
-  const { data: vendor, isError, error, refetch } = useGetVendorQuery();
+  const { data: vendor, isError, refetch } = useGetVendorQuery();
   const refreshProps = usePullToRefresh(refetch);
 
   return (
@@ -41,11 +39,8 @@ export function ProfileScreen(): ReactElement {
         }
       />
       <SettingsPage refreshControl={<RefreshControl {...refreshProps} />}>
+        {isError && <RefreshFailureNotice onRetry={() => void refetch()} />}
         {vendor && <ProfileSummary vendor={vendor} />}
-        {!vendor && !isError && <ProfileSummarySkeleton />}
-        {!vendor && isError && (
-          <ErrorView message={getErrorMessage(error)} onRetry={() => void refetch()} />
-        )}
         <ListSection title={t('sections.app')}>
           <ListItem
             icon="moon-outline"

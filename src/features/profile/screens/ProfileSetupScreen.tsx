@@ -9,7 +9,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListCitiesQuery, type City } from '@/store/api';
 
 import { ProfileFields } from '../components/ProfileFields';
-import { ProfileFormSkeleton } from '../components/ProfileSkeletons';
+import { ProfileFormSkeleton } from '../components/ProfileFormSkeleton';
 import { SaveProfileBar } from '../components/SaveProfileBar';
 import { SignOutButton } from '../components/SignOutButton';
 import { useSaveProfile } from '../hooks/useSaveProfile';

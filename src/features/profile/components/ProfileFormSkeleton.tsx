@@ -19,24 +19,7 @@ export function ProfileFormSkeleton(): ReactElement {
   );
 }
 
-export function ProfileSummarySkeleton(): ReactElement {
-  return (
-    <SkeletonGroup style={styles.summary}>
-      <View style={styles.identity}>
-        <Skeleton width={64} height={64} radius={radii.full} />
-        <View style={styles.lines}>
-          <Skeleton width={180} height={20} />
-          <Skeleton width={120} />
-        </View>
-      </View>
-      <Skeleton height={168} radius={radii.card} />
-    </SkeletonGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   page: { gap: spacing.lg, padding: sizes.screenPadding, paddingTop: spacing.xs },
-  summary: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { gap: spacing.sm },
 });
