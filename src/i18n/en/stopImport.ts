@@ -9,13 +9,13 @@ export const stopImport = {
   removeAll: 'Remove all rows',
   addStops_zero: 'Add stops',
   addStops_one: 'Add 1 stop',
-  addStops_other: 'Add {{total}} stops',
+  addStops_other: 'Add {{formattedCount}} stops',
   stopsAdded_one: '1 stop added',
-  stopsAdded_other: '{{total}} stops added',
+  stopsAdded_other: '{{formattedCount}} stops added',
   rowsRemoved_one: 'Row removed',
-  rowsRemoved_other: '{{total}} rows removed',
+  rowsRemoved_other: '{{formattedCount}} rows removed',
   listAdded_one: '1 more row to check',
-  listAdded_other: '{{total}} more rows to check',
+  listAdded_other: '{{formattedCount}} more rows to check',
   draftMissing: {
     title: 'This draft is no longer here',
     message: 'It was submitted or deleted.',
@@ -80,9 +80,9 @@ export const stopImport = {
     },
   },
   filter: {
-    all: 'All {{total}}',
-    ready: 'Ready {{total}}',
-    unresolved: 'Needs a look {{total}}',
+    all: 'All {{formattedCount}}',
+    ready: 'Ready {{formattedCount}}',
+    unresolved: 'Needs a look {{formattedCount}}',
   },
   emptyFilter: {
     ready: { title: 'No row is ready yet', message: 'Fix the rows that need a look.' },
@@ -91,9 +91,9 @@ export const stopImport = {
   hint: {
     noneReady: 'Fix a row to add it. They stay here until you do.',
     remaining_one: 'The other row stays here until you fix or remove it.',
-    remaining_other: 'The other {{total}} stay here until you fix or remove them.',
+    remaining_other: 'The other {{formattedCount}} stay here until you fix or remove them.',
     noCash_one: '1 stop collects no cash.',
-    noCash_other: '{{total}} stops collect no cash.',
+    noCash_other: '{{formattedCount}} stops collect no cash.',
   },
   row: {
     line: 'Line {{lineNumber}}',
@@ -164,10 +164,10 @@ export const stopImport = {
   },
   number: {
     collect: 'Yes, collect {{amount}}',
-    collectAll: 'Yes, in all {{total}} rows like this',
+    collectAll: 'Yes, in all {{formattedCount}} rows like this',
     collectAllDescription: 'The number that ends each address becomes its cash to collect.',
     keep: 'No, it’s part of the address',
-    keepAll: 'No, in all {{total}} rows like this',
+    keepAll: 'No, in all {{formattedCount}} rows like this',
     edit: 'Edit this row',
   },
   place: {
@@ -179,7 +179,7 @@ export const stopImport = {
   repeat: {
     stop: 'Stop {{stopNumber}}',
     remove: 'Remove this repeat',
-    removeAll: 'Remove all {{total}} repeats',
+    removeAll: 'Remove all {{formattedCount}} repeats',
     keep: 'Keep both',
   },
 } as const;

@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
 import type { Draft } from '@/store/slices/drafts';
-import { formatCount } from '@/utils/format';
+import { createCountOptions } from '@/utils/format';
 
 import { useImportContext } from '../hooks/useImportContext';
 import { useListImport } from '../hooks/useListImport';
@@ -57,7 +57,7 @@ export function ImportFlow({ draft, startsWithClipboard }: ImportFlowProps): Rea
       edits.saveRows(rows);
       if (hasRows)
         showToast({
-          message: t('listAdded', { count: rows.length, total: formatCount(rows.length) }),
+          message: t('listAdded', createCountOptions(rows.length)),
         });
       if (origin === 'typed') setTypedText('');
       setView('review');

@@ -7,7 +7,7 @@ import { ActionBar } from '@/components/layout';
 import { Button, Chip, ChipRow, EmptyView } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { Draft } from '@/store/slices/drafts';
-import { formatCount } from '@/utils/format';
+import { createCountOptions } from '@/utils/format';
 
 import type { ImportContext } from '../hooks/useImportContext';
 import { useRowEdits } from '../hooks/useRowEdits';
@@ -57,7 +57,7 @@ export function ListReview({
     ] as const;
     return counts
       .filter(([, count]) => count > 0)
-      .map(([key, count]) => t(key, { count, total: formatCount(count) }))
+      .map(([key, count]) => t(key, createCountOptions(count)))
       .join('\n');
   }
 
@@ -67,7 +67,7 @@ export function ListReview({
         {FILTERS.map((option) => (
           <Chip
             key={option}
-            label={t(`filter.${option}`, { total: formatCount(rowsByFilter[option].length) })}
+            label={t(`filter.${option}`, createCountOptions(rowsByFilter[option].length))}
             selected={option === filter}
             onPress={() => setFilter(option)}
           />
@@ -101,7 +101,7 @@ export function ListReview({
             onPress={onPasteAnother}
           />
           <Button
-            label={t('addStops', { count: ready.length, total: formatCount(ready.length) })}
+            label={t('addStops', createCountOptions(ready.length))}
             disabled={ready.length === 0}
             style={styles.button}
             onPress={() => {

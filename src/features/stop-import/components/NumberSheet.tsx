@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui';
-import { formatAmount, formatCount } from '@/utils/format';
+import { createCountOptions, formatAmount } from '@/utils/format';
 
 import { keepNumberInAddress, moveNumberToAmount } from '../review/editRow';
 import { getRowAction } from '../review/rowActions';
@@ -19,14 +19,14 @@ export function NumberSheet(props: RowSheetProps): ReactElement {
 
   const collectAll: SheetAction = {
     icon: 'list-outline',
-    label: t('number.collectAll', { total: formatCount(similarRows.length) }),
+    label: t('number.collectAll', createCountOptions(similarRows.length)),
     description: t('number.collectAllDescription'),
     onPress: () =>
       edits.saveRows(similarRows.map((other) => moveNumberToAmount(other.row, context.pinSources))),
   };
   const keepAll: SheetAction = {
     icon: 'list-outline',
-    label: t('number.keepAll', { total: formatCount(similarRows.length) }),
+    label: t('number.keepAll', createCountOptions(similarRows.length)),
     onPress: () => edits.saveRows(similarRows.map((other) => keepNumberInAddress(other.row))),
   };
   const actions: SheetAction[] = [

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ModalSheet, Text } from '@/components/ui';
 import type { ImportRow } from '@/store/slices/drafts';
-import { formatCount } from '@/utils/format';
+import { createCountOptions } from '@/utils/format';
 
 import { describeProblem, formatCod, formatContact, formatLine } from '../review/rowText';
 import type { RowSheetProps } from './rowSheetProps';
@@ -59,7 +59,7 @@ export function RepeatSheet({
           {repeats.length > 1 && (
             <Button
               variant="secondary"
-              label={t('repeat.removeAll', { total: formatCount(repeats.length) })}
+              label={t('repeat.removeAll', createCountOptions(repeats.length))}
               onPress={() => removeRows(repeats)}
             />
           )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks/useToast';
 import { useAppDispatch } from '@/store/hooks';
 import { draftActions, type ImportRow } from '@/store/slices/drafts';
-import { formatCount } from '@/utils/format';
+import { createCountOptions } from '@/utils/format';
 
 import { convertToStop } from '../review/editRow';
 import { getPin } from '../review/reviewRows';
@@ -28,7 +28,7 @@ export function useRowEdits(draftId: string): RowEdits {
   function removeRows(rows: ImportRow[]): void {
     dispatch(draftActions.removeImportRows({ draftId, rowIds: rows.map(({ id }) => id) }));
     showToast({
-      message: t('rowsRemoved', { count: rows.length, total: formatCount(rows.length) }),
+      message: t('rowsRemoved', createCountOptions(rows.length)),
       action: { label: t('common:undo'), onPress: () => saveRows(rows) },
     });
   }
@@ -40,7 +40,7 @@ export function useRowEdits(draftId: string): RowEdits {
     });
     dispatch(draftActions.addImportedStops({ draftId, rowIds: rows.map(({ id }) => id), stops }));
     showToast({
-      message: t('stopsAdded', { count: stops.length, total: formatCount(stops.length) }),
+      message: t('stopsAdded', createCountOptions(stops.length)),
     });
   }
 
