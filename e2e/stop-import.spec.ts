@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
 
-import type { BatchPage } from '@/store/api';
-
-import { expect, test, type VendorApi } from './harness/index.ts';
+import { expect, test } from './harness/index.ts';
 import { fillField, pressButton } from './support/account.ts';
+import { listBatches } from './support/editor.ts';
 import { createChatLines, openListFile, pasteIntoNewBatch } from './support/stopImport.ts';
-
-async function listBatches(vendor: VendorApi) {
-  return (await vendor.request<BatchPage>('GET', '/batches')).items;
-}
 
 /** Counts the taps that the page receives, whichever helper sends them. */
 async function startCountingTaps(page: Page) {

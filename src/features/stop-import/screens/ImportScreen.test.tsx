@@ -1,6 +1,6 @@
 import { apiMock, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
-import { PICKUP_POINT, STOP_POINT } from '@test/fixtures';
+import { buildBatch, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -35,6 +35,7 @@ async function type(label, text) {
 /** Opens the screen as "Paste a list" does, with `lines` on the clipboard. */
 async function pasteList(...lines) {
   Clipboard.getStringAsync.mockResolvedValue(lines.join('\n'));
+  apiMock.onPost('/batches').reply(201, buildBatch({ status: 'draft' }));
   const app = await renderApp({ url: '/profile' });
   const action = draftActions.createDraft({ pickup: { ...PICKUP_POINT, addressText: '' } });
   const draftId = action.payload.id;
