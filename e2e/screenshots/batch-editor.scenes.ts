@@ -160,6 +160,33 @@ test('unapproved vendor', async ({ page, createVendor, openApp, operator, captur
   await capture('unapproved');
 });
 
+test('outside the zones', async ({ page, createVendor, openApp, operator, capture }) => {
+  const vendor = await createVendor();
+  const draft = await vendor.createDraft({ stops: 3 });
+  const { id: cityId, centerLat, centerLng } = await vendor.getCity('Kumasi');
+  await vendor.saveProfile({ cityId, pickupLat: centerLat, pickupLng: centerLng });
+  await setApproval(operator, { email: vendor.email, approvalStatus: 'approved' });
+  await openApp(vendor);
+  await openDraft(page, draft);
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('The pickup is outside the delivery area')).toBeVisible();
+  await capture('outside-area');
+
+  await pressButton(page, 'Fix stop 1');
+  await expect(page.getByText('Soma doesn’t deliver here')).toBeVisible();
+  await capture('form-outside-area');
+});
+
+test('full storage', async ({ page, createVendor, openApp, network, capture }) => {
+  await openApp(await createVendor());
+  await startBatch(page);
+  await network.holdRequests('POST /batches');
+  await page.evaluate(`void (Storage.prototype.setItem = () => { throw new Error('Quota'); })`);
+  await addStop(page);
+  await expectSyncState(page, 'Not saved');
+  await capture('storage-error');
+});
+
 test('gone', async ({ page, createVendor, openApp, capture }) => {
   await openApp(await createVendor(), '/drafts/unknown');
   await expect(page.getByText('This draft is no longer here')).toBeVisible();

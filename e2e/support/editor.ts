@@ -43,9 +43,12 @@ export async function startBatch(page: Page): Promise<void> {
   await expect(getEditor(page)).toBeVisible();
 }
 
-/** Opens a draft from a list of batches. */
+/** Opens a draft from a list. One that this phone does not have yet opens through Batch Detail. */
 export async function openDraft(page: Page, { reference }: Batch): Promise<void> {
   await page.getByText(reference).filter({ visible: true }).click();
+  const editButton = page.getByRole('button', { name: 'Edit draft' });
+  await expect(getEditor(page).or(editButton)).toBeVisible();
+  if (await editButton.isVisible()) await editButton.click();
   await expect(getEditor(page)).toBeVisible();
 }
 

@@ -3,7 +3,7 @@ import { removePhoneSeparators } from '@domain/phone';
 import type { Recipient } from '@/store/api';
 import { splitWords } from '@/utils/words';
 
-export const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 3;
 
 const COUNTRY_CODE = '+233';
 const DIALLING_PREFIX = /^(?:\+2330?|0)/;

@@ -64,12 +64,12 @@ export function StopForm({ draft, cityId, stopId, onRestart }: StopFormProps): R
     if (!closeForm()) return;
     const fields = convertFormToStop(values);
     dispatch(draftActions.saveStop({ draftId: draft.id, stopId, fields }));
-    if (next === 'leave') {
-      goBack();
-      return;
+    // A new stop's row is at the end of the list, which is often out of view.
+    if (!stop || next === 'addAnother') {
+      showToast({ message: t('form.saved', { number: stopNumber }) });
     }
-    showToast({ message: t('form.saved', { number: stopNumber }) });
-    onRestart();
+    if (next === 'leave') goBack();
+    else onRestart();
   }
 
   function showErrors(errors: FieldErrors<StopFormValues>): void {

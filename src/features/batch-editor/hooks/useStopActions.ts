@@ -20,12 +20,16 @@ export function useStopActions(draftId: string): StopActions {
   const { showToast } = useToast();
 
   return useMemo(() => {
-    const getStops = (): DraftStop[] => selectDraft(store.getState(), draftId)?.stops ?? [];
+    function getEditableStops(): DraftStop[] {
+      const draft = selectDraft(store.getState(), draftId);
+      // A drop or a swipe ends after its animation, by when Submit may have locked the draft.
+      return draft && !draft.pendingSubmit ? draft.stops : [];
+    }
 
     return {
       removeStop(stopId) {
-        const index = getStops().findIndex(({ id }) => id === stopId);
-        const stop = getStops()[index];
+        const index = getEditableStops().findIndex(({ id }) => id === stopId);
+        const stop = getEditableStops()[index];
         if (!stop) return;
         store.dispatch(draftActions.removeStops({ draftId, stopIds: [stopId] }));
         showToast({
@@ -38,7 +42,7 @@ export function useStopActions(draftId: string): StopActions {
       },
 
       moveStop(fromIndex, toIndex) {
-        const stop = getStops()[fromIndex];
+        const stop = getEditableStops()[fromIndex];
         if (!stop) return;
         store.dispatch(draftActions.moveStop({ draftId, fromIndex, toIndex }));
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);

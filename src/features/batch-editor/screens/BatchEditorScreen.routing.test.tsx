@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { draftActions, selectListedDrafts } from '@/store/slices/drafts';
 import { getRecipientNames, renderEditor, tapButton } from '@test/batchEditor';
@@ -88,6 +89,14 @@ describe('Split by area', () => {
 
     expect(screen.getAllByTestId('split-group')).toHaveLength(3);
     expect(screen.getByRole('button', { name: 'More drafts' })).toBeDisabled();
+  });
+
+  it('explains itself when a link opens it with one stop', async () => {
+    const { draftId } = await renderEditor({ stops: buildStopsAtSteps(1) });
+
+    act(() => router.push(`/drafts/${draftId}/split`));
+
+    expect(screen.getByText('Not enough stops')).toBeOnTheScreen();
   });
 
   it('is disabled with one stop', async () => {

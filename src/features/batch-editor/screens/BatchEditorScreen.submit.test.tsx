@@ -8,6 +8,7 @@ import {
   BATCH_URL,
   buildNamedStops,
   buildUnresolvedRow,
+  getRecipientNames,
   renderEditor,
   SUBMIT_URL,
   tapButton,
@@ -100,6 +101,17 @@ describe('Submit', () => {
     expect(screen.getByRole('button', { name: 'Add stop' })).toBeDisabled();
     expect(screen.getByTestId('stop-row')).toBeDisabled();
     expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  it('ignores a drop that ends while it runs', async () => {
+    apiMock.onPost(SUBMIT_URL).reply(withholdResponse);
+    const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi') });
+    fireEvent(screen.getByTestId('stop-list'), 'dragEnd', { from: 1, to: 0 });
+
+    await tapButton('Submit');
+    await advanceTime(1_000);
+
+    expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Kofi']);
   });
 
   it('shows a failure and unlocks the editor', async () => {

@@ -308,6 +308,14 @@ describe('a draft that is gone', () => {
     expect(screen.getByText('This draft is no longer here')).toBeOnTheScreen();
   });
 
+  it('leads to the Batches tab', async () => {
+    const { getPathname } = await renderApp({ url: '/drafts/unknown' });
+
+    await tapButton('Go to Batches');
+
+    expect(getPathname()).toBe('/batches');
+  });
+
   it('says so when it goes while the editor is open', async () => {
     const { store, draftId } = await renderEditor({ stops: buildNamedStops('Ama') });
 
