@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { runAdminCommand } from '../support/admin.ts';
 import { createDraft, createVendor, getBatch, listStops } from '../support/factories.ts';
 import { createAssignment, deliverStop, startStop } from '../support/heroes.ts';
+import { getDashboard } from '../support/reports.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const NOTE = 'The motorbike broke down';
@@ -34,6 +35,14 @@ describe('close-batch', () => {
       failure,
       failure,
     ]);
+  });
+
+  it("adds the failed stops to the Dashboard's failure reasons", async () => {
+    const { vendor, batch } = await createAbandonedBatch();
+
+    await closeBatch(batch);
+
+    expect((await getDashboard(vendor)).failureReasons).toEqual([{ reason: 'other', count: 2 }]);
   });
 
   it('completes the batch with counters that match its stops', async () => {

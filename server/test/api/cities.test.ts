@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { importZones } from '../../src/modules/cities/import-service.ts';
 import { setCity, setTariff } from '../../src/modules/cities/service.ts';
 import { importPlaces } from '../../src/modules/places/service.ts';
-import { ACCRA_PICKUP, KUMASI_PICKUP, TARIFF_FEES, ZONES } from '../support/cities.ts';
+import { ACCRA_PICKUP, KUMASI_PICKUP, LEGON_POINT, TARIFF_FEES, ZONES } from '../support/cities.ts';
 import { createVendor } from '../support/factories.ts';
 import { useTestServer } from '../support/test-server.ts';
 
@@ -62,6 +62,17 @@ describe('revalidation', () => {
     const response = await getForCity(path).set('If-None-Match', headers.etag);
 
     expect(response.status).toBe(304);
+  });
+
+  it('returns the new places after an import', async () => {
+    const place = { category: 'market', area: null, ...LEGON_POINT };
+    await importPlaces(server, [{ ...place, name: 'Old Market' }], null);
+    const { headers } = await getForCity('/places');
+    await importPlaces(server, [{ ...place, name: 'New Market' }], null);
+
+    const response = await getForCity('/places').set('If-None-Match', headers.etag);
+
+    expect(response.body.items).toMatchObject([{ name: 'New Market' }]);
   });
 
   it('returns the new tariff after a change', async () => {

@@ -6,6 +6,13 @@ import {
   createSubmittedBatch,
   createVendor,
 } from '../support/factories.ts';
+import {
+  cancelBatch,
+  createAssignment,
+  deliverStop,
+  failStop as failStopAsHero,
+  startStop,
+} from '../support/heroes.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
@@ -62,6 +69,33 @@ describe('GET /recipients', () => {
     ]);
   });
 
+  it('counts every stop of batches that are submitted at the same time', async () => {
+    const submitTwoStops = () =>
+      createSubmittedBatch(vendor, { stops: [buildStopInput(), buildStopInput()] });
+
+    await Promise.all([submitTwoStops(), submitTwoStops(), submitTwoStops()]);
+
+    expect(await listRecipients()).toMatchObject([{ deliveryCount: 6 }]);
+  });
+
+  it('leaves out a recipient whose only batch is cancelled', async () => {
+    await cancelBatch(vendor, await createSubmittedBatch(vendor)).expect(200);
+
+    expect(await listRecipients()).toEqual([]);
+  });
+
+  it('returns to the earlier details and count when a batch is cancelled', async () => {
+    await submitStop();
+    await submitStop({ addressText: 'Community 1' });
+    const earlierRecipients = await listRecipients();
+    server.clock.advance(1000);
+    const stops = [buildStopInput({ addressText: 'Comunity 11' })];
+
+    await cancelBatch(vendor, await createSubmittedBatch(vendor, { stops })).expect(200);
+
+    expect(await listRecipients()).toEqual(earlierRecipients);
+  });
+
   it('keeps the 2,000 most recent, newest first', async () => {
     await submitStop({ recipientName: 'Oldest', recipientPhone: '0500000001' });
     server.clock.advance(1000);
@@ -107,5 +141,40 @@ describe('GET /recipients', () => {
     await submitStop();
 
     expect(await listRecipients()).toMatchObject([LEGON_POINT]);
+  });
+});
+
+describe('the ETag of GET /recipients', () => {
+  const readETag = async (caller = vendor) => (await caller.client.get('/recipients')).headers.etag;
+
+  it('gets a 304 while only drafts change', async () => {
+    await submitStop();
+    const etag = await readETag();
+    await createDraft(vendor);
+
+    expect((await vendor.client.get('/recipients').set('If-None-Match', etag)).status).toBe(304);
+  });
+
+  it('changes with every write that changes the list', async () => {
+    const etags = [await readETag()];
+    const { hero, stops } = await createAssignment(server, { vendor });
+    etags.push(await readETag());
+    await cancelBatch(vendor, await createSubmittedBatch(vendor)).expect(200);
+    etags.push(await readETag());
+    for (const stop of stops) await startStop(hero, stop).expect(200);
+    await failStopAsHero(hero, stops[0], { failureReason: 'wrong_address' }).expect(200);
+    etags.push(await readETag());
+    await deliverStop(hero, stops[1]).expect(200);
+    etags.push(await readETag());
+
+    expect(new Set(etags).size).toBe(etags.length);
+  });
+
+  it('differs between vendors', async () => {
+    const otherVendor = await createVendor(server);
+    await submitStop();
+    await submitStop({}, otherVendor);
+
+    expect(await readETag()).not.toBe(await readETag(otherVendor));
   });
 });

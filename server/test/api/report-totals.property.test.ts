@@ -126,13 +126,17 @@ async function expectTotalsToEqualSums(vendor, batchIds) {
 
   const sums = sumStops(billedStops);
   const { deliveredCount, failedCount, codExpected, codCollected, deliveryCost } = sums;
-  expect(await getDashboard(vendor, 'all')).toMatchObject({
+  const dashboard = await getDashboard(vendor, 'all');
+  expect(dashboard).toMatchObject({
     deliveredCount,
     failedCount,
     codExpected,
     codCollected,
     deliveryCost,
   });
+  expect(
+    dashboard.failureReasons.flatMap(({ reason, count }) => Array(count).fill(reason)).sort(),
+  ).toEqual(billedStops.flatMap(({ failureReason }) => failureReason ?? []).sort());
 
   const statement = await getStatement(vendor, ...ALL_DATES);
   expect(statement.totals).toEqual(sums);

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { runInTransaction } from '../../src/db/transaction.ts';
 import { startListener } from '../../src/realtime/listener.ts';
 import { NOTIFICATION_CHANNEL, sendNotifications } from '../../src/realtime/notifications.ts';
+import { startDatabaseProxy } from '../support/database-proxy.ts';
 import { useTestServer } from '../support/test-server.ts';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -12,40 +11,6 @@ const server = useTestServer();
 
 function buildNotification(sessionId) {
   return { kind: 'sessionEnded', vendorId: 'vendor-1', sessionId } as const;
-}
-
-/** Forwards connections to the test database, and can fail as a network does. */
-async function startDatabaseProxy() {
-  const url = new URL(server.databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets: Socket[] = [];
-  const proxy = {
-    databaseUrl: '',
-    isRefusing: false,
-    refusalCount: 0,
-    closeConnections: () => sockets.forEach((socket) => socket.destroy()),
-    stopForwarding: () => sockets.forEach((socket) => socket.unpipe()),
-  };
-
-  const tcpServer = createServer((client) => {
-    if (proxy.isRefusing) {
-      proxy.refusalCount += 1;
-      client.destroy();
-      return;
-    }
-    const upstream = connect(target);
-    for (const socket of [client, upstream]) sockets.push(socket.on('error', () => {}));
-    client.pipe(upstream).pipe(client);
-  });
-  await once(tcpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    proxy.closeConnections();
-    tcpServer.close();
-  });
-
-  url.host = `127.0.0.1:${(tcpServer.address() as AddressInfo).port}`;
-  proxy.databaseUrl = url.href;
-  return proxy;
 }
 
 async function startTestListener(databaseUrl = server.databaseUrl) {
@@ -82,7 +47,7 @@ describe('startListener', () => {
   });
 
   it('retries until the database accepts connections again', async () => {
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server.databaseUrl);
     const { onReconnect } = await startTestListener(proxy.databaseUrl);
     proxy.isRefusing = true;
     proxy.closeConnections();
@@ -94,7 +59,7 @@ describe('startListener', () => {
   });
 
   it('replaces a connection that stops answering without closing', async () => {
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server.databaseUrl);
     const { onReconnect } = await startTestListener(proxy.databaseUrl);
 
     proxy.stopForwarding();

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import type { ApprovalStatus } from '../../src/domain/statuses.ts';
-import { signUp } from '../../src/modules/auth/service.ts';
+import { hashPassword } from '../../src/modules/auth/passwords.ts';
+import { insertAccount, insertSession } from '../../src/modules/auth/queries.ts';
 import type { Batch } from '../../src/modules/batches/schemas.ts';
 import { getCityByName } from '../../src/modules/cities/service.ts';
 import type { Stop } from '../../src/modules/stops/schemas.ts';
 import { saveVendor, setApproval } from '../../src/modules/vendors/service.ts';
+import { generateToken, hashToken } from '../../src/tokens.ts';
 import { ACCRA_PICKUP, KUMASI_PICKUP, LEGON_POINT } from './cities.ts';
 import type { TestServer } from './test-server.ts';
 
 export const PASSWORD = 'correct horse battery';
+
+/** Hashing is slow by design, so all accounts share one hash. */
+const PASSWORD_HASH = await hashPassword(PASSWORD);
 
 export interface TestAccount {
   id: string;
@@ -71,9 +76,12 @@ export function buildBatchInput(overrides = {}) {
 
 /** Creates a signed-in account without a profile. */
 export async function createAccount(server: TestServer): Promise<TestAccount> {
-  const email = `${randomUUID()}@example.com`;
-  const { vendorId, token } = await signUp(server, { email, password: PASSWORD });
-  return { id: vendorId, email, token, client: createClient(server, token) };
+  const { pool, clock } = server;
+  const account = { email: `${randomUUID()}@example.com`, passwordHash: PASSWORD_HASH };
+  const id = await insertAccount(pool, account, clock.now());
+  const token = generateToken();
+  await insertSession(pool, { id, ...account }, hashToken(token), clock.now());
+  return { id, email: account.email, token, client: createClient(server, token) };
 }
 
 export async function createVendor(

@@ -7,15 +7,13 @@ import { createSmtpMailer } from '../../src/mail/mailer.ts';
 import type { TestServer } from './test-server.ts';
 
 export interface Inbox {
+  smtpUrl: string;
   /** Resolves to the oldest mail that has not been read. */
   readMail(): Promise<ParsedMail>;
 }
 
-/** Makes `server` send its mail to a real SMTP listener until the current test ends. */
-export async function startInbox(
-  server: TestServer,
-  options: SMTPServerOptions = {},
-): Promise<Inbox> {
+/** Runs a real SMTP listener until the current test ends. */
+export async function startSmtpListener(options: SMTPServerOptions = {}): Promise<Inbox> {
   const unreadMails: ParsedMail[] = [];
   const arrivals = new EventEmitter();
   const listener = new SMTPServer({
@@ -33,11 +31,21 @@ export async function startInbox(
   onTestFinished(() => new Promise((resolve) => listener.close(resolve)));
 
   const smtpUrl = `smtp://127.0.0.1:${(listener.server.address() as AddressInfo).port}`;
-  server.mailer = createSmtpMailer({ smtpUrl, mailFrom: 'Soma <hello@example.com>' });
   return {
+    smtpUrl,
     async readMail() {
       if (unreadMails.length === 0) await once(arrivals, 'mail');
       return unreadMails.shift();
     },
   };
+}
+
+/** Makes `server` send its mail to a real SMTP listener until the current test ends. */
+export async function startInbox(server: TestServer, options?: SMTPServerOptions): Promise<Inbox> {
+  const inbox = await startSmtpListener(options);
+  server.mailer = createSmtpMailer({
+    smtpUrl: inbox.smtpUrl,
+    mailFrom: 'Soma <hello@example.com>',
+  });
+  return inbox;
 }

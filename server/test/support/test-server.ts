@@ -1,10 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
-import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { beforeAll, beforeEach } from 'vitest';
 import { createApp } from '../../src/app.ts';
 import { deleteAllRows, dropDatabase } from '../../src/db/databases.ts';
 import { runMigrations } from '../../src/db/migrations.ts';
@@ -15,7 +14,7 @@ import { createLogger } from '../../src/logger.ts';
 import type { Mail } from '../../src/mail/mailer.ts';
 import { createFileMediaStore } from '../../src/media/media-store.ts';
 import { RATE_LIMITS } from '../../src/modules/rate-limits/limits.ts';
-import { startRealtimeServer, type RealtimeServer } from '../../src/realtime/server.ts';
+import { startRealtimeServer } from '../../src/realtime/server.ts';
 import type { Clock } from '../../src/time/clock.ts';
 import { seedCities } from './cities.ts';
 import { createTemporaryDatabase } from './database.ts';
@@ -55,45 +54,60 @@ function createTestClock(): TestClock {
   };
 }
 
+/** The other fields are set by `startTestServer`. */
+export function createTestServer(): TestServer {
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  return { clock: createTestClock(), logger, logLines } as TestServer;
+}
+
+function resetStandIns(server: TestServer): void {
+  server.clock.set(START_TIME);
+  server.logLines.length = 0;
+  server.rateLimits = RATE_LIMITS;
+  server.sentMails = [];
+  server.mailer = { send: async (mail) => void server.sentMails.push(mail) };
+  server.mediaStore = createFileMediaStore(server.mediaDirectory);
+}
+
+/** Migrates and serves the database. The returned function stops the server and drops it. */
+export async function startTestServer(
+  server: TestServer,
+  databaseUrl: string,
+): Promise<() => Promise<void>> {
+  await runMigrations(databaseUrl);
+  server.databaseUrl = databaseUrl;
+  server.pool = createPool(databaseUrl, server.logger);
+  server.mediaDirectory = await mkdtemp(join(tmpdir(), 'soma-test-'));
+  resetStandIns(server);
+  const httpServer = await startHttpServer(createApp(server), { host: '127.0.0.1', port: 0 });
+  const realtimeServer = await startRealtimeServer(httpServer, server, server);
+  server.url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  server.client = supertest.agent(server.url);
+
+  return async () => {
+    await realtimeServer.stop();
+    await stopHttpServer(httpServer);
+    await server.pool.end();
+    await dropDatabase(databaseUrl);
+    await rm(server.mediaDirectory, { recursive: true });
+  };
+}
+
 /**
  * Gives the calling test file a database and an HTTP server of its own. Each test starts with the
  * cities of `cities.ts` and no other data. The result's fields are set before the first test.
  */
 export function useTestServer(): TestServer {
-  const logLines: string[] = [];
-  const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const server = { clock: createTestClock(), logger, logLines } as TestServer;
-  let httpServer: Server;
-  let realtimeServer: RealtimeServer;
+  const server = createTestServer();
 
-  beforeAll(async () => {
-    server.databaseUrl = await createTemporaryDatabase();
-    await runMigrations(server.databaseUrl);
-    server.pool = createPool(server.databaseUrl, logger);
-    server.mediaDirectory = await mkdtemp(join(tmpdir(), 'soma-test-'));
-    server.mediaStore = createFileMediaStore(server.mediaDirectory);
-    httpServer = await startHttpServer(createApp(server), { host: '127.0.0.1', port: 0 });
-    realtimeServer = await startRealtimeServer(httpServer, server, server);
-    server.url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
-    server.client = supertest.agent(server.url);
-  });
+  // Vitest runs the function that this hook returns after the file's last test.
+  beforeAll(async () => startTestServer(server, await createTemporaryDatabase()));
 
   beforeEach(async () => {
-    server.clock.set(START_TIME);
+    resetStandIns(server);
     await deleteAllRows(server.pool);
     await seedCities(server);
-    logLines.length = 0;
-    server.rateLimits = RATE_LIMITS;
-    server.sentMails = [];
-    server.mailer = { send: async (mail) => void server.sentMails.push(mail) };
-  });
-
-  afterAll(async () => {
-    await realtimeServer.stop();
-    await stopHttpServer(httpServer);
-    await server.pool.end();
-    await dropDatabase(server.databaseUrl);
-    await rm(server.mediaDirectory, { recursive: true });
   });
 
   return server;

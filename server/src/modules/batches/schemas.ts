@@ -14,14 +14,30 @@ import { stopInputSchema, type StopInput } from '../stops/schemas.ts';
 import { pickupInputShape, pickupShape } from '../vendors/schemas.ts';
 import { cursorSchema } from './cursor.ts';
 
-/**
- * More valid stops than this cannot fit in a request body. The check keeps a body of millions of
- * empty objects from producing an issue for each of their fields.
- */
+// zod collects an issue for every invalid field, and a 10 MB body can hold millions of them.
+
+/** More valid stops than this cannot fit in a request body. */
 const MAX_STOP_ARRAY_LENGTH = 80_000;
 
-function checkArrayLength(value: unknown, context: z.RefinementCtx): unknown {
-  if (Array.isArray(value) && value.length > MAX_STOP_ARRAY_LENGTH) context.addIssue('too_long');
+/** An array up to this length has few enough fields to be validated in one pass. */
+const MAX_SINGLE_PASS_LENGTH = 10_000;
+
+const MAX_INVALID_STOP_COUNT = 1000;
+
+/** Drops the stops after the last invalid one that is reported. The rest still fails validation. */
+function truncateAfterInvalidStops(stops: unknown[]): unknown[] {
+  let invalidCount = 0;
+  for (const [index, stop] of stops.entries()) {
+    if (!stopInputSchema.safeParse(stop).success) invalidCount += 1;
+    if (invalidCount === MAX_INVALID_STOP_COUNT) return stops.slice(0, index + 1);
+  }
+  return stops;
+}
+
+function limitIssueCount(value: unknown, context: z.RefinementCtx): unknown {
+  if (!Array.isArray(value) || value.length <= MAX_SINGLE_PASS_LENGTH) return value;
+  if (value.length <= MAX_STOP_ARRAY_LENGTH) return truncateAfterInvalidStops(value);
+  context.addIssue('too_long');
   return value;
 }
 
@@ -39,7 +55,7 @@ const draftContentSchema = z.object({
   ...pickupInputShape,
   note: createOptionalTextSchema(TEXT_LIMITS.note),
   stops: z
-    .preprocess(checkArrayLength, z.array(stopInputSchema).superRefine(checkUniqueIds))
+    .preprocess(limitIssueCount, z.array(stopInputSchema).superRefine(checkUniqueIds))
     .nonoptional(),
 });
 
