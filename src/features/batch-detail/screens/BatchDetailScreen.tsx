@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BatchStatusBadge } from '@/components/business/BatchStatusBadge';
 import { Header, Screen } from '@/components/layout';
@@ -35,7 +35,11 @@ function BatchDetail({ batchId }: { batchId: string }): ReactElement {
     );
   }
 
-  const badge = <BatchStatusBadge status={batch.status} />;
+  const badge = (
+    <View testID="batch-status">
+      <BatchStatusBadge status={batch.status} />
+    </View>
+  );
   const isBadgeInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_BADGE;
   return (
     <>
