@@ -3,7 +3,7 @@ import { pressButton } from '../support/account.ts';
 import { Rider } from '../support/rider.ts';
 import { chooseMenuAction, createAssignedBatch, getStopRow } from '../support/tracking.ts';
 
-const HERO = { fullName: 'Kofi Asante', heroCode: 'H-777' };
+const HERO = { fullName: 'Kojo Antwi', heroCode: 'H-777' };
 const LONG_NAME = 'Maame Akosua Serwaa Oduro-Frimpong Boakye-Yiadom Acheampong';
 
 test('lifecycle', async ({ page, createVendor, openApp, operator, network, capture }) => {
@@ -138,7 +138,7 @@ test('long names and large amounts', async ({ page, createVendor, openApp, opera
   await capture('long-stops');
 
   await getStopRow(page, 1).click();
-  await expect(page.getByText('Proof of delivery')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Proof of delivery photo' })).toBeVisible();
   await capture('long-stop');
 });
 

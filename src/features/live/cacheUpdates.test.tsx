@@ -10,6 +10,7 @@ import { act, screen } from '@testing-library/react-native';
 import { INVALIDATION_INTERVAL_MS } from '@/store/live/throttledInvalidator';
 import { draftActions, selectDraft } from '@/store/slices/drafts';
 import { openServerDraft } from '@/store/sync';
+import { SYNC_DEBOUNCE_MS } from '@/store/sync/backgroundSync';
 
 const BATCH_URL = '/batches/batch-1';
 const STOPS_URL = `${BATCH_URL}/stops`;
@@ -171,6 +172,8 @@ describe('a local draft', () => {
   async function renderWithDraft() {
     mockBatch(SERVER_DRAFT, [buildStop()]);
     const app = await renderApp({ url: '/batches' });
+    // Every local draft is refreshed once after launch.
+    await advanceTime(SYNC_DEBOUNCE_MS);
     const draftId = await act(() => app.store.dispatch(openServerDraft(SERVER_DRAFT)));
     return { ...app, draftId, getDraft: () => selectDraft(app.store.getState(), draftId) };
   }

@@ -69,7 +69,7 @@ describe('the socket', () => {
     const { services, store } = await renderApp({ url });
     apiMock.onPost('/auth/delete-account').reply(() => {
       services.sockets[0].emitClose(SOCKET_CLOSE_CODES.sessionEnded);
-      return [204];
+      return [204, ''];
     });
 
     await act(async () => {
@@ -138,7 +138,7 @@ describe('a message', () => {
 
   it('can be pushed once the token is registered, which is retried after a reconnect', async () => {
     const registration = { token: 'push-token', platform: 'android' };
-    apiMock.onPost('/device-tokens').replyOnce(503).onPost('/device-tokens').reply(204);
+    apiMock.onPost('/device-tokens').replyOnce(503).onPost('/device-tokens').reply(204, '');
     await renderApp({ url, services: { push: createPush(registration) } });
 
     await setIsOnline(false);

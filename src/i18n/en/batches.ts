@@ -20,12 +20,12 @@ export const batches = {
     unreachable: 'Couldn’t be reached',
     other: 'Another reason',
   },
-  stopCount_one: '{{count}} stop',
-  stopCount_other: '{{count}} stops',
+  stopCount_one: '{{formattedCount}} stop',
+  stopCount_other: '{{formattedCount}} stops',
   progress:
     '{{deliveredCount}} delivered, {{failedCount}} failed, {{inTransitCount}} in transit, {{pendingCount}} pending',
   duration: {
-    moment: 'less than a minute',
+    moment: 'under a minute',
     minute_one: '{{count}} minute',
     minute_other: '{{count}} minutes',
     hour_one: '{{count}} hour',
@@ -64,7 +64,7 @@ export const batches = {
     noHeroMessage: 'Submitted {{duration}} ago. Nothing moves until you assign a hero.',
     acceptedAt: 'Accepted · {{dateTime}}',
     notAccepted: 'Not accepted yet · waiting {{duration}}',
-    notAcceptedAdvice: 'Call {{name}}, or reassign the batch.',
+    notAcceptedAdvice: 'Call them, or reassign the batch.',
   },
   cash: {
     cost: 'Cost',
@@ -129,8 +129,8 @@ export const batches = {
   copy: {
     repeatTitle: 'Repeat this batch?',
     retryTitle: 'Retry failed stops?',
-    message_one: 'A new draft with {{count}} stop, at today’s prices.',
-    message_other: 'A new draft with {{count}} stops, at today’s prices.',
+    message_one: 'A new draft with {{formattedCount}} stop, at today’s prices.',
+    message_other: 'A new draft with {{formattedCount}} stops, at today’s prices.',
     codQuestion: 'Collect the same cash again? The COD came to {{amount}}.',
     keepCod: 'Keep COD amounts',
     clearCod: 'Clear COD amounts',
@@ -148,7 +148,6 @@ export const batches = {
     titleWithNumber: 'Stop {{sequence}}',
     titleWithTotal: 'Stop {{sequence}} of {{total}}',
     approximatePin: 'Approximate pin',
-    wrongPin: 'Reported as a wrong address',
     batchCancelled: 'This batch was cancelled, so this stop won’t be delivered.',
     proof: 'Proof of delivery',
     proofLabel: 'Proof of delivery photo',

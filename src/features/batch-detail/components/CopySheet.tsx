@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconTile, ModalSheet, Notice, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { Stop } from '@/store/api';
-import { formatAmount } from '@/utils/format';
+import { createCountOptions, formatAmount } from '@/utils/format';
 
 import { hasWrongPin } from '../stopCopies';
 
@@ -76,7 +76,7 @@ export function CopySheet(props: CopySheetProps): ReactElement {
           {t(`copy.${purpose}Title`)}
         </Text>
         <Text color="textSecondary">
-          {t('copy.message', { count: stops.length })}
+          {t('copy.message', createCountOptions(stops.length))}
           {asksAboutCod && ` ${t('copy.codQuestion', { amount: formatAmount(totalCod) })}`}
         </Text>
       </View>

@@ -13,7 +13,7 @@ import { CallButton } from './CallButton';
 /** After this long without acceptance, the card suggests calling or reassigning. */
 const ACCEPTANCE_WARNING_MS = 10 * 60_000;
 
-function Acceptance({ batch, hero }: { batch: Batch; hero: BatchHero }): ReactElement {
+function Acceptance({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation('batches');
   const getDurationText = useDurationText();
   const getDateTimeText = useDateTimeText();
@@ -41,7 +41,7 @@ function Acceptance({ batch, hero }: { batch: Batch; hero: BatchHero }): ReactEl
         </Text>
         {isOverdue && (
           <Text variant="caption" color="textSecondary">
-            {t('detail.notAcceptedAdvice', { name: hero.fullName })}
+            {t('detail.notAcceptedAdvice')}
           </Text>
         )}
       </View>
@@ -69,7 +69,7 @@ export function HeroCard({ batch, hero }: { batch: Batch; hero: BatchHero }): Re
         <Avatar name={hero.fullName} />
         <View style={styles.labels}>
           <Text variant="bodyStrong">{hero.fullName}</Text>
-          <Text variant="caption" color="textSecondary" tabular>
+          <Text variant="caption" color="textSecondary">
             {hero.heroCode} · {formatPhoneNumber(hero.phone)}
           </Text>
         </View>
@@ -78,7 +78,7 @@ export function HeroCard({ batch, hero }: { batch: Batch; hero: BatchHero }): Re
       {batch.status === 'assigned' && (
         <>
           <Divider />
-          <Acceptance batch={batch} hero={hero} />
+          <Acceptance batch={batch} />
         </>
       )}
     </Card>

@@ -89,7 +89,7 @@ export function ProofPhoto({ stop }: { stop: Stop }): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.sm },
-  preview: { aspectRatio: 2 },
+  preview: { aspectRatio: 3 / 2 },
   viewer: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },
   photo: { flex: 1 },
   buttons: {

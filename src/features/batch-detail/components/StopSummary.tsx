@@ -8,7 +8,6 @@ import { spacing } from '@/design-system';
 import type { StopDetail } from '@/store/api';
 import { formatAmount, formatDistance, formatPhoneNumber } from '@/utils/format';
 
-import { hasWrongPin } from '../stopCopies';
 import { CallButton } from './CallButton';
 import { StopCash } from './CashCard';
 
@@ -18,7 +17,6 @@ function joinDetails(details: (string | null)[]): string {
 
 export function StopSummary({ stop }: { stop: StopDetail }): ReactElement {
   const { t } = useTranslation('batches');
-  const approximateWarning = stop.isLocationApproximate ? t('stop.approximatePin') : undefined;
   return (
     <View style={styles.summary}>
       <View style={styles.recipient}>
@@ -51,7 +49,7 @@ export function StopSummary({ stop }: { stop: StopDetail }): ReactElement {
           formatAmount(stop.cost),
           stop.instructions,
         ])}
-        warning={hasWrongPin(stop) ? t('stop.wrongPin') : approximateWarning}
+        warning={stop.isLocationApproximate ? t('stop.approximatePin') : undefined}
       />
       <StopCash stop={stop} />
     </View>

@@ -5,7 +5,7 @@ import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { buildAssignedBatch } from '@test/trackingFixtures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { selectListedDrafts } from '@/store/slices/drafts';
@@ -41,6 +41,11 @@ function renderBatch(batch, stops = [buildStop()], options = {}) {
 function getNewDraft(store) {
   return selectListedDrafts(store.getState())[0];
 }
+
+// A new draft starts to sync in the background.
+beforeEach(() => {
+  apiMock.onPost('/batches').reply(withholdResponse);
+});
 
 describe('the summary', () => {
   it('shows what a delivered stop collected, and its shortfall', async () => {
@@ -97,7 +102,8 @@ describe('the summary', () => {
     );
     await renderBatch(COMPLETED_BATCH, [...FINISHED_STOPS, ...pendingStops]);
 
-    await pressButton(/^Failed$/);
+    const [failedChip] = screen.getAllByRole('button', { name: 'Failed' });
+    fireEvent.press(failedChip);
 
     expect(screen.getByTestId('batch-stop')).toHaveTextContent(/Efua Mensah/);
   });
@@ -251,7 +257,7 @@ describe('a draft that only the server has', () => {
 
   it('is deleted after a confirmation', async () => {
     await renderBatch(DRAFT);
-    apiMock.onDelete(url).reply(204);
+    apiMock.onDelete(url).reply(204, '');
 
     await pressButton('Delete draft');
     await pressButton('Delete');

@@ -1,3 +1,4 @@
+import type { StopStatus } from '@domain/statuses';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { RefreshFailureNotice } from '@/components/business/RefreshFailureNotice';
 import { Header, Screen } from '@/components/layout';
-import { Badge, Divider, ListItem } from '@/components/ui';
+import { Badge, Divider, ListItem, type IconName } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { formatCount } from '@/utils/format';
@@ -18,6 +19,13 @@ import { StopSummary } from '../components/StopSummary';
 import { UnavailableView } from '../components/UnavailableView';
 import { useStop } from '../hooks/useBatch';
 import { STOP_TONES } from '../stopTones';
+
+const STATUS_ICONS: Record<StopStatus, IconName> = {
+  pending: 'time',
+  in_transit: 'bicycle',
+  delivered: 'checkmark',
+  failed: 'close',
+};
 
 export function StopDetailScreen(): ReactElement {
   const { t } = useTranslation('batches');
@@ -48,7 +56,11 @@ export function StopDetailScreen(): ReactElement {
         title={title}
         trailing={
           showsStatus && (
-            <Badge tone={STOP_TONES[stop.status]} label={t(`stopStatus.${stop.status}`)} />
+            <Badge
+              tone={STOP_TONES[stop.status]}
+              icon={STATUS_ICONS[stop.status]}
+              label={t(`stopStatus.${stop.status}`)}
+            />
           )
         }
       />

@@ -85,10 +85,10 @@ export function AssignSheet(props: AssignSheetProps): ReactElement {
       onConfirm={() => void assignHero()}
       onCancel={closeSheet}
     >
+      {warnings.length > 0 && <Notice tone="neutral" message={warnings.join(' ')} />}
       <Card style={styles.hero}>
         <HeroSummary hero={hero} batch={batch} coveredCount={coveredCount} now={now} />
       </Card>
-      {warnings.length > 0 && <Notice tone="neutral" message={warnings.join(' ')} />}
     </ConfirmSheet>
   );
 }

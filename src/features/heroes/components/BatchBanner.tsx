@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import type { Batch } from '@/store/api';
-import { formatAmount } from '@/utils/format';
+import { createCountOptions, formatAmount } from '@/utils/format';
 
 interface BatchBannerProps {
   batch: Batch;
@@ -19,7 +19,7 @@ export function BatchBanner(props: BatchBannerProps): ReactElement {
   const { batch, zoneCount, isJustSubmitted, onLater } = props;
   const { t } = useTranslation(['heroes', 'batches']);
   const { reference } = batch;
-  const stops = t('batches:stopCount', { count: batch.stopCount });
+  const stops = t('batches:stopCount', createCountOptions(batch.stopCount));
 
   return (
     <Card variant="tinted" style={styles.card}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionSheet, Chip, ChipRow, SearchField } from '@/components/ui';
 import { sizes } from '@/design-system';
 import { useServiceArea } from '@/hooks/useServiceArea';
+import { createCountOptions } from '@/utils/format';
 
 import type { BatchArea, HeroFilter } from '../heroRanking';
 
@@ -25,7 +26,7 @@ export function HeroFilters({ filter, area, onChange }: HeroFiltersProps): React
     .sort((first, second) => second.count - first.count)
     .map(({ zone, count }) => ({
       label: zone.name,
-      description: count > 0 ? t('batches:stopCount', { count }) : undefined,
+      description: count > 0 ? t('batches:stopCount', createCountOptions(count)) : undefined,
       selected: zone.id === zoneId,
       onPress: () => onChange({ ...filter, zoneId: zone.id }),
     }));
