@@ -66,7 +66,7 @@ export function StopForm({ draft, cityId, stopId, onRestart }: StopFormProps): R
     dispatch(draftActions.saveStop({ draftId: draft.id, stopId, fields }));
     // A new stop's row is at the end of the list, which is often out of view.
     if (!stop || next === 'addAnother') {
-      showToast({ message: t('form.saved', { number: stopNumber }) });
+      showToast({ message: t(stop ? 'form.updated' : 'form.added', { number: stopNumber }) });
     }
     if (next === 'leave') goBack();
     else onRestart();
