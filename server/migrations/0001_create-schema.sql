@@ -302,9 +302,10 @@ CREATE TABLE recipients (
 );
 CREATE INDEX recipients_recency_index ON recipients (vendor_id, last_used_at DESC, last_stop_id);
 
--- Photos of deleted accounts whose files are not removed yet.
-CREATE TABLE discarded_photos (
-  key text PRIMARY KEY
+-- Photos that no row refers to: discarded ones, and uploads whose transaction has not committed.
+CREATE TABLE unused_photos (
+  key text PRIMARY KEY,
+  removable_at timestamptz(3) NOT NULL
 );
 
 -- The batch and stop ids of deleted drafts, so that a late request cannot recreate them.

@@ -23,8 +23,9 @@ export function countCharacters(text: string): number {
 }
 
 export function getTextLengthError(text: string, limit: TextLimit): TextLengthError | null {
-  // A code point has at most two code units, so a huge text needs no counting.
+  // A code point has one or two code units, so only a text near a limit needs counting.
   if (text.length > 2 * limit.max) return 'too_long';
+  if (text.length >= 2 * limit.min && text.length <= limit.max) return null;
   const characterCount = countCharacters(text);
   if (characterCount < limit.min) return 'too_short';
   if (characterCount > limit.max) return 'too_long';

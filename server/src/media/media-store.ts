@@ -4,12 +4,16 @@ import { dirname, join } from 'node:path';
 
 /** Holds JPEG photos. A key is never reused, so the content under it never changes. */
 export interface MediaStore {
-  /** Resolves to a new key once the photo is on durable storage. */
-  save(photo: Buffer): Promise<string>;
+  /** Resolves once the photo is on durable storage. `key` comes from `createPhotoKey`. */
+  save(key: string, photo: Buffer): Promise<void>;
   /** Resolves to null when no photo has this key. */
   read(key: string): Promise<Buffer | null>;
   /** Succeeds when no photo has this key. */
   remove(key: string): Promise<void>;
+}
+
+export function createPhotoKey(): string {
+  return `${randomUUID()}.jpg`;
 }
 
 /** The key's first characters name a subdirectory, which keeps each directory small. */
@@ -22,12 +26,10 @@ export function createFileMediaStore(rootDirectory: string): MediaStore {
   }
 
   return {
-    async save(photo) {
-      const key = `${randomUUID()}.jpg`;
+    async save(key, photo) {
       const filePath = getFilePath(key);
       await mkdir(dirname(filePath), { recursive: true });
       await writeFile(filePath, photo, { flush: true });
-      return key;
     },
     async read(key) {
       try {
@@ -42,5 +44,7 @@ export function createFileMediaStore(rootDirectory: string): MediaStore {
 }
 
 export async function assertWritable(mediaStore: MediaStore): Promise<void> {
-  await mediaStore.remove(await mediaStore.save(Buffer.alloc(0)));
+  const key = createPhotoKey();
+  await mediaStore.save(key, Buffer.alloc(0));
+  await mediaStore.remove(key);
 }

@@ -1,10 +1,13 @@
 import sharp, { type Metadata } from 'sharp';
 import { AppError, createValidationError } from '../errors.ts';
-import type { MediaStore } from './media-store.ts';
+import { addDays } from '../time/clock.ts';
+import { createPhotoKey, type MediaStore } from './media-store.ts';
+import { markPhotosUnused, type MediaContext } from './unused-photos.ts';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_STORED_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 78;
+const UNUSED_UPLOAD_LIFETIME_DAYS = 1;
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 
 // No upload is decoded twice, so libvips' cache would only hold memory.
@@ -33,12 +36,20 @@ async function readImageHeader(upload: Buffer): Promise<Metadata> {
   return sharp(upload, { limitInputPixels: false }).metadata();
 }
 
-/** Validates, encodes and stores an uploaded image, and returns its key. */
-export async function storePhoto(mediaStore: MediaStore, upload: Buffer): Promise<string> {
+/** Validates, encodes and stores an image, and returns its key. Keep it with `markPhotoUsed`. */
+export async function storePhoto(
+  { pool, clock, mediaStore }: MediaContext,
+  upload: Buffer,
+): Promise<string> {
   const header = await readImageHeader(upload).catch(() => rejectPhoto('invalid_image'));
   if (!UPLOAD_FORMATS.includes(header.format)) rejectPhoto('invalid_image');
   if (header.width * header.height > MAX_PIXEL_COUNT) rejectPhoto('too_many_pixels');
-  return mediaStore.save(await encodePhoto(upload).catch(() => rejectPhoto('invalid_image')));
+  const photo = await encodePhoto(upload).catch(() => rejectPhoto('invalid_image'));
+
+  const key = createPhotoKey();
+  await markPhotosUnused(pool, [key], addDays(clock.now(), UNUSED_UPLOAD_LIFETIME_DAYS));
+  await mediaStore.save(key, photo);
+  return key;
 }
 
 /** Throws `not_found` when there is no key, or no photo under it. */

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createPhotoKey } from '../../src/media/media-store.ts';
 import { updateHero } from '../../src/modules/heroes/operator-service.ts';
 import { createVendor, getBatch } from '../support/factories.ts';
 import {
@@ -162,7 +163,8 @@ describe('POST /rider/batches/:id/accept', () => {
 describe('GET /rider/batches/:id/shopfront-photo', () => {
   async function createAssignmentWithPhoto() {
     const assignment = await createAssignment(server);
-    const photoKey = await server.mediaStore.save(PHOTO);
+    const photoKey = createPhotoKey();
+    await server.mediaStore.save(photoKey, PHOTO);
     await server.pool.query('UPDATE vendors SET photo_key = $1', [photoKey]);
     return assignment;
   }

@@ -6,11 +6,12 @@ import {
   startCleanupJob,
 } from '../../src/modules/cleanup/service.ts';
 import { createPool } from '../../src/db/pool.ts';
+import { storePhoto } from '../../src/media/photos.ts';
 import { MILLISECONDS_PER_DAY } from '../../src/time/clock.ts';
 import { startDatabaseProxy } from '../support/database-proxy.ts';
 import { readAllRows } from '../support/database.ts';
 import { buildBatchInput, createVendor, PASSWORD } from '../support/factories.ts';
-import { PHOTO } from '../support/heroes.ts';
+import { createAssignment, deliverStop, PHOTO, startStop } from '../support/heroes.ts';
 import { WAIT_OPTIONS } from '../support/processes.ts';
 import { useTestServer } from '../support/test-server.ts';
 
@@ -74,6 +75,36 @@ describe('the cleanup', () => {
     await removeExpiredData(server);
 
     expect(await mediaStore.read(body.photoKey)).toBeNull();
+  });
+
+  it('removes an upload whose transaction never committed', async () => {
+    const photoKey = await storePhoto(server, PHOTO);
+    server.clock.advance(MILLISECONDS_PER_DAY);
+
+    await removeExpiredData(server);
+
+    expect(await server.mediaStore.read(photoKey)).toBeNull();
+  });
+
+  it('keeps an upload whose transaction may still commit', async () => {
+    const photoKey = await storePhoto(server, PHOTO);
+
+    await removeExpiredData(server);
+
+    expect(await server.mediaStore.read(photoKey)).not.toBeNull();
+  });
+
+  it('keeps the photos that are in use', async () => {
+    const { hero, stops } = await createAssignment(server, { vendor });
+    await startStop(hero, stops[0]).expect(200);
+    await deliverStop(hero, stops[0]).expect(200);
+    await vendor.client.put('/vendor/photo').attach('photo', PHOTO, 'shop.jpg').expect(200);
+    server.clock.advance(30 * MILLISECONDS_PER_DAY);
+
+    await removeExpiredData(server);
+
+    expect((await vendor.client.get(`/stops/${stops[0].id}/proof`)).status).toBe(200);
+    expect((await vendor.client.get('/vendor/photo')).status).toBe(200);
   });
 
   it('runs again after a failure', async () => {

@@ -27,31 +27,15 @@ export async function hasActiveBatch(client: PoolClient, vendorId: string): Prom
   return rowCount === 1;
 }
 
-/** Queues the vendor's photos for removal, which a transaction cannot roll back. */
-export async function discardPhotos(client: PoolClient, vendorId: string): Promise<void> {
-  await client.query(
-    `INSERT INTO discarded_photos (key)
-     SELECT photo_key FROM vendors WHERE id = $1 AND photo_key IS NOT NULL
+export async function selectPhotoKeys(client: PoolClient, vendorId: string): Promise<string[]> {
+  const { rows } = await client.query<{ key: string }>(
+    `SELECT photo_key AS key FROM vendors WHERE id = $1 AND photo_key IS NOT NULL
      UNION ALL
      SELECT proof_photo_key FROM batches JOIN stops ON stops.batch_id = batches.id
      WHERE vendor_id = $1 AND proof_photo_key IS NOT NULL`,
     [vendorId],
   );
-}
-
-export async function selectDiscardedPhotoKeys(
-  database: Queryable,
-  limit: number,
-): Promise<string[]> {
-  const { rows } = await database.query<{ key: string }>(
-    'SELECT key FROM discarded_photos LIMIT $1',
-    [limit],
-  );
   return rows.map(({ key }) => key);
-}
-
-export async function deleteDiscardedPhotoKeys(database: Queryable, keys: string[]): Promise<void> {
-  await database.query('DELETE FROM discarded_photos WHERE key = ANY($1)', [keys]);
 }
 
 /** Keeps the business name, references, statuses, zones, times and amounts. */

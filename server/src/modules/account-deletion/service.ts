@@ -1,30 +1,16 @@
 import { runInTransaction } from '../../db/transaction.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { AppError } from '../../errors.ts';
+import { markPhotosUnused, removeUnusedPhotos } from '../../media/unused-photos.ts';
 import { verifyPassword } from '../auth/passwords.ts';
 import { endSessions } from '../auth/service.ts';
 import {
-  deleteDiscardedPhotoKeys,
-  discardPhotos,
   erasePersonalData,
   hasActiveBatch,
   lockAccount,
-  selectDiscardedPhotoKeys,
   selectPasswordHash,
+  selectPhotoKeys,
 } from './queries.ts';
-
-const PHOTO_PAGE_LENGTH = 500;
-
-/** Removes one page of deleted accounts' photos, and returns their number. */
-export async function removeDiscardedPhotos({
-  pool,
-  mediaStore,
-}: AppDependencies): Promise<number> {
-  const keys = await selectDiscardedPhotoKeys(pool, PHOTO_PAGE_LENGTH);
-  for (const key of keys) await mediaStore.remove(key);
-  await deleteDiscardedPhotoKeys(pool, keys);
-  return keys.length;
-}
 
 export async function deleteAccount(
   dependencies: AppDependencies,
@@ -42,13 +28,13 @@ export async function deleteAccount(
     await lockAccount(client, accountId);
     if (await hasActiveBatch(client, accountId)) throw new AppError('active_batches');
 
-    await discardPhotos(client, accountId);
+    await markPhotosUnused(client, await selectPhotoKeys(client, accountId), clock.now());
     await erasePersonalData(client, accountId, clock.now());
     await endSessions(client, accountId);
   });
 
   // The periodic cleanup removes the photos beyond this page, and those that fail here.
-  await removeDiscardedPhotos(dependencies).catch((error: unknown) => {
-    logger.error({ err: error }, 'discarded photos not removed');
+  await removeUnusedPhotos(dependencies).catch((error: unknown) => {
+    logger.error({ err: error }, 'unused photos not removed');
   });
 }

@@ -33,14 +33,9 @@ export function priceBatch<Stop extends Point>(
     const zone = locateZone(stop);
     if (zone) {
       const { distanceKm, cost } = calculateStopPrice(pickup, stop, tariff);
-      stops.push({
-        ...stop,
-        sequence: index + 1,
-        zoneId: zone.id,
-        zoneName: zone.name,
-        distanceKm,
-        cost,
-      });
+      const pricing = { zoneId: zone.id, zoneName: zone.name, distanceKm, cost };
+      // V8 is many times slower at adding fields to a spread, which shows in a large batch.
+      stops.push(Object.assign({}, stop, pricing, { sequence: index + 1 }));
     } else {
       invalidPaths.push(`stops.${index}.lat`);
     }

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { AppDependencies } from '../../dependencies.ts';
+import { removeUnusedPhotos } from '../../media/unused-photos.ts';
 import { addDays } from '../../time/clock.ts';
-import { removeDiscardedPhotos } from '../account-deletion/service.ts';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '../auth/service.ts';
 import { deleteExpiredRows, type ExpiringTable } from './queries.ts';
 
@@ -38,7 +38,7 @@ export async function removeExpiredData(
   await removeRows('password_resets', now);
   await removeRows('rate_limits', now);
   await removeRows('idempotency_keys', addDays(now, -IDEMPOTENCY_KEY_LIFETIME_DAYS));
-  await removeAllPages('discarded_photos', () => removeDiscardedPhotos(dependencies));
+  await removeAllPages('unused_photos', () => removeUnusedPhotos(dependencies));
 }
 
 /** Runs at once and then periodically. A run that fails is logged, and the next one continues. */

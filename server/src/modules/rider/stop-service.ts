@@ -1,11 +1,12 @@
 import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/pool.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-import type { AppDependencies, ServiceContext } from '../../dependencies.ts';
+import type { ServiceContext } from '../../dependencies.ts';
 import { sumAmounts } from '../../domain/money.ts';
 import { canTransitionStop } from '../../domain/statuses.ts';
 import { AppError } from '../../errors.ts';
 import { storePhoto } from '../../media/photos.ts';
+import { markPhotoUsed, removePhotos, type MediaContext } from '../../media/unused-photos.ts';
 import { publishStopUpdated } from '../../realtime/publish.ts';
 import type { Batch } from '../batches/schemas.ts';
 import { addFailureCount } from '../dashboard/queries.ts';
@@ -92,6 +93,7 @@ async function writeStopChange(
 
   const stop = await updateStopStatus(client, previous.stop.id, change, now);
   const batch = await updateBatchProgress(client, stop.batchId, { ...counters, status }, now);
+  if (change.status === 'delivered') await markPhotoUsed(client, change.proofPhotoKey);
   if (change.status === 'failed') {
     await addFailureCount(client, batch, { reason: change.failureReason, count: 1 });
   }
@@ -142,23 +144,23 @@ export async function failStop(
 
 /** The photo is stored first and outside the transaction, so no lock is held while it is encoded. */
 export async function deliverStop(
-  context: ServiceContext & Pick<AppDependencies, 'mediaStore'>,
+  context: MediaContext,
   { photo, codCollected, ...command }: StopCommand & DeliverStopInput,
 ): Promise<RiderStopResult> {
-  const { pool, mediaStore } = context;
   // Refuses another hero's stop before the cost of decoding the image.
-  await getHeroStop(pool, command);
-  const proofPhotoKey = await storePhoto(mediaStore, photo);
+  await getHeroStop(context.pool, command);
+  const proofPhotoKey = await storePhoto(context, photo);
 
   try {
     const change: StopChange = { status: 'delivered', codCollected, proofPhotoKey };
     const result = await changeStop(context, command, change);
     const isRepeat = result.stop.proofPhotoKey !== proofPhotoKey;
-    if (isRepeat) await mediaStore.remove(proofPhotoKey);
+    if (isRepeat) await removePhotos(context, [proofPhotoKey]);
     return createResult(result);
   } catch (error) {
-    // After any other error, such as a lost connection, the commit may have succeeded.
-    if (error instanceof AppError) await mediaStore.remove(proofPhotoKey);
+    // After any other error, such as a lost connection, the commit may have succeeded. If it
+    // has not, the periodic cleanup removes the photo.
+    if (error instanceof AppError) await removePhotos(context, [proofPhotoKey]);
     throw error;
   }
 }
