@@ -4,6 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Batch, StopInput, StopList } from '@/store/api';
 
+import { SAMPLE_PASSWORD } from '../../dev/server/sample-vendors.ts';
 import type { ServiceContext } from '../../server/src/dependencies.ts';
 import type { FailureReason } from '../../server/src/domain/statuses.ts';
 import { createBatch } from '../../server/src/modules/batches/draft-service.ts';
@@ -12,8 +13,8 @@ import { submitBatch } from '../../server/src/modules/batches/service.ts';
 import { addDays } from '../../server/src/time/clock.ts';
 import { getAccraDayStart } from '../../server/src/time/periods.ts';
 import { buildStopInputs, PICKUP } from '../harness/sampleStops.ts';
-import type { VendorApi } from '../harness/VendorApi.ts';
-import type { Rider } from './rider.ts';
+import { VendorApi } from '../harness/VendorApi.ts';
+import { Rider } from './rider.ts';
 
 /** The amount that the hero collects, or why the stop fails. */
 export type StopOutcome = number | FailureReason;
@@ -77,4 +78,19 @@ export async function searchBatches(page: Page, query: string): Promise<void> {
 /** Aligns the top of `locator` with the top of its scroll view. */
 export function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** The sample vendor with two weeks of history. All tests share it, so none may change it. */
+export function signInSampleVendor(): Promise<VendorApi> {
+  return VendorApi.signIn('approved@example.com', SAMPLE_PASSWORD);
+}
+
+const LONG_NAME = 'Nana Akosua Serwaa Ɔpɔku-Agyemang Boatemaa Frimpɔmaa Asantewa'.slice(0, 60);
+
+/** Gives `vendor` a batch in progress with the longest names and the largest amounts. */
+export async function createLargeBatch(operator: ServiceContext, vendor: VendorApi): Promise<void> {
+  const rider = await Rider.create(operator, { fullName: LONG_NAME });
+  const stops = Array(120).fill({ recipientName: LONG_NAME, codAmount: 50_000 });
+  const batch = await vendor.createSubmittedBatch({ stops });
+  await finishStops(vendor, rider, batch, [50_000, 50_000, 0.01, 'refused', 'wrong_address']);
 }
