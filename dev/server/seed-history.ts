@@ -35,7 +35,9 @@ interface BatchPlan {
   durationMs: number;
 }
 
-interface History extends AppDependencies {
+type HistoryDependencies = Pick<AppDependencies, 'pool' | 'clock' | 'mediaStore'>;
+
+interface History extends HistoryDependencies {
   vendor: Vendor;
   heroIds: string[];
   photos: Buffer[];
@@ -142,15 +144,12 @@ async function seedBatch(baseHistory: History, plan: BatchPlan, seed: string): P
   }
 }
 
-/** Gives the approved sample vendor two weeks of batches, unless the database has any batch. */
-export async function seedHistory(dependencies: AppDependencies): Promise<void> {
-  const { pool, clock } = dependencies;
-  const { rowCount: batchCount } = await pool.query('SELECT FROM batch_reference_counters LIMIT 1');
-  const account = await selectAccountByEmail(pool, VENDOR_EMAIL);
-  if (batchCount !== 0 || !account) return;
-
-  console.log('Adding two weeks of sample deliveries…');
-  const vendor = await getVendor(dependencies, account.id);
+/** Adds two weeks of batches, which the heroes of the vendor's city deliver. */
+export async function addHistory(
+  dependencies: HistoryDependencies,
+  vendorId: string,
+): Promise<void> {
+  const vendor = await getVendor(dependencies, vendorId);
   const { items: heroes } = await listHeroes(dependencies, vendor.id, { cityId: vendor.cityId });
   const heroIds = heroes
     .filter(({ availability }) => availability !== 'offline')
@@ -159,7 +158,18 @@ export async function seedHistory(dependencies: AppDependencies): Promise<void> 
     Array.from({ length: PHOTO_COUNT }, (_, index) => drawProofPhoto(String(index))),
   );
   const history = { ...dependencies, vendor, heroIds, photos };
-  for (const [index, plan] of planBatches(clock.now()).entries()) {
+  for (const [index, plan] of planBatches(dependencies.clock.now()).entries()) {
     await seedBatch(history, plan, String(index));
   }
+}
+
+/** Gives the approved sample vendor two weeks of batches, unless the database has any batch. */
+export async function seedHistory(dependencies: HistoryDependencies): Promise<void> {
+  const { pool } = dependencies;
+  const { rowCount: batchCount } = await pool.query('SELECT FROM batch_reference_counters LIMIT 1');
+  const account = await selectAccountByEmail(pool, VENDOR_EMAIL);
+  if (batchCount !== 0 || !account) return;
+
+  console.log('Adding two weeks of sample deliveries…');
+  await addHistory(dependencies, account.id);
 }

@@ -48,11 +48,6 @@ export class VendorApi {
     return new VendorApi(body.email, body.password, session);
   }
 
-  static async signIn(email: string, password: string): Promise<VendorApi> {
-    const session = await requestApi<Session>('POST', '/auth/login', { body: { email, password } });
-    return new VendorApi(email, password, session);
-  }
-
   request<T>(method: string, path: string, body?: unknown): Promise<T> {
     return requestApi<T>(method, path, { token: this.session.token, body });
   }

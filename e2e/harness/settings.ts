@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { LOCAL_DATABASE_URL, replaceDatabaseName } from '../../server/src/db/databases.ts';
@@ -9,6 +10,7 @@ export const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 4200);
 export const API_PORT = PREVIEW_PORT + 1;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const MEDIA_DIRECTORY = path.join(tmpdir(), `soma-e2e-media-${API_PORT}`);
 
 /**
  * The API address inside the exported preview, which Chromium maps to API_URL. Metro inlines the

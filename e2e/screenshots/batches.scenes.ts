@@ -1,14 +1,17 @@
 import { expect, test } from '../harness/index.ts';
 import {
+  addSampleHistory,
   createLargeBatch,
   getBatchCards,
   pressChip,
   searchBatches,
-  signInSampleVendor,
 } from '../support/history.ts';
 
-test('filled', async ({ page, openApp, capture }) => {
-  await openApp(await signInSampleVendor(), '/batches');
+test('filled', async ({ page, createVendor, operator, openApp, capture }) => {
+  test.slow();
+  const vendor = await createVendor();
+  await addSampleHistory(operator, vendor);
+  await openApp(vendor, '/batches');
   await expect(getBatchCards(page, 'batches').first()).toBeVisible();
   await capture('list');
 

@@ -1,8 +1,11 @@
 import { expect, test } from '../harness/index.ts';
-import { createLargeBatch, scrollToTop, signInSampleVendor } from '../support/history.ts';
+import { addSampleHistory, createLargeBatch, scrollToTop } from '../support/history.ts';
 
-test('filled', async ({ page, openApp, network, capture }) => {
-  await openApp(await signInSampleVendor());
+test('filled', async ({ page, createVendor, operator, openApp, network, capture }) => {
+  test.slow();
+  const vendor = await createVendor();
+  await addSampleHistory(operator, vendor);
+  await openApp(vendor);
   await expect(page.getByTestId('cod-collected')).toBeVisible();
   await capture('today');
 

@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/index.ts';
 import {
+  addSampleHistory,
   createLargeBatch,
   finishStops,
   getAccraMidnight,
   pressChip,
   scrollToTop,
-  signInSampleVendor,
   submitBatchAt,
 } from '../support/history.ts';
 import { Rider } from '../support/rider.ts';
@@ -22,17 +22,13 @@ async function scrollToDifferences(page: Page): Promise<void> {
   await scrollToTop(heading);
 }
 
-test('filled', async ({ page, openApp, network, capture }) => {
-  await openApp(await signInSampleVendor(), '/reports/cash?range=week');
+test('filled', async ({ page, createVendor, operator, openApp, network, capture }) => {
+  test.slow();
+  const vendor = await createVendor();
+  await addSampleHistory(operator, vendor);
+  await openApp(vendor, '/reports/cash?range=week');
   await expect(page.getByTestId('statement-summary')).toBeVisible();
   await capture('statement');
-
-  await pressChip(page, 'Choose dates');
-  await page.getByRole('button', { name: 'Previous month' }).click();
-  await page.getByRole('button', { name: /^\w{3} 9 / }).click();
-  await page.getByRole('button', { name: /^\w{3} 18 / }).click();
-  await capture('date-picker');
-  await page.getByRole('button', { name: 'Dismiss' }).click();
 
   await scrollToTop(page.getByRole('heading', { name: 'By hero' }));
   await capture('heroes');
@@ -41,6 +37,15 @@ test('filled', async ({ page, openApp, network, capture }) => {
   await network.goOffline();
   await expect(page.getByText('Connect to the internet to export.')).toBeVisible();
   await capture('differences-offline');
+});
+
+test('date picker', async ({ page, createVendor, openApp, capture }) => {
+  await openApp(await createVendor(), '/reports/cash');
+  await pressChip(page, 'Choose dates');
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await page.getByRole('button', { name: /^\w{3} 9 / }).click();
+  await page.getByRole('button', { name: /^\w{3} 18 / }).click();
+  await capture('date-picker');
 });
 
 test('differs from the Dashboard', async ({ page, createVendor, operator, openApp, capture }) => {

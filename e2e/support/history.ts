@@ -4,16 +4,18 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Batch, StopInput, StopList } from '@/store/api';
 
-import { SAMPLE_PASSWORD } from '../../dev/server/sample-vendors.ts';
+import { addHistory } from '../../dev/server/seed-history.ts';
 import type { ServiceContext } from '../../server/src/dependencies.ts';
 import type { FailureReason } from '../../server/src/domain/statuses.ts';
+import { createFileMediaStore } from '../../server/src/media/media-store.ts';
 import { createBatch } from '../../server/src/modules/batches/draft-service.ts';
 import { createBatchInputSchema } from '../../server/src/modules/batches/schemas.ts';
 import { submitBatch } from '../../server/src/modules/batches/service.ts';
 import { addDays } from '../../server/src/time/clock.ts';
 import { getAccraDayStart } from '../../server/src/time/periods.ts';
 import { buildStopInputs, PICKUP } from '../harness/sampleStops.ts';
-import { VendorApi } from '../harness/VendorApi.ts';
+import { MEDIA_DIRECTORY } from '../harness/settings.ts';
+import type { VendorApi } from '../harness/VendorApi.ts';
 import { Rider } from './rider.ts';
 
 /** The amount that the hero collects, or why the stop fails. */
@@ -80,9 +82,10 @@ export function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-/** The sample vendor with two weeks of history. All tests share it, so none may change it. */
-export function signInSampleVendor(): Promise<VendorApi> {
-  return VendorApi.signIn('approved@example.com', SAMPLE_PASSWORD);
+/** Gives `vendor` the two weeks of sample batches that `npm run dev` starts with. */
+export function addSampleHistory(operator: ServiceContext, vendor: VendorApi): Promise<void> {
+  const mediaStore = createFileMediaStore(MEDIA_DIRECTORY);
+  return addHistory({ ...operator, mediaStore }, vendor.session.vendorId);
 }
 
 const LONG_NAME = 'Nana Akosua Serwaa Ɔpɔku-Agyemang Boatemaa Frimpɔmaa Asantewa'.slice(0, 60);

@@ -16,6 +16,10 @@ export interface ListFilter {
   query: string;
 }
 
+export function isFiltered({ period, status, query }: ListFilter): boolean {
+  return period !== 'all' || status !== null || query !== '';
+}
+
 export function isInPeriod(createdAt: string, period: Period, today: string): boolean {
   switch (period) {
     case 'today':
@@ -49,6 +53,18 @@ export function filterDrafts(drafts: Draft[], filter: ListFilter, today: string)
   return drafts.filter(
     (draft) =>
       isInPeriod(draft.createdAt, period, today) && (query === '' || matchesQuery(draft, query)),
+  );
+}
+
+/** A batch in a list has no recipients, so `query` finds it only by its reference. */
+export function filterBatches(batches: Batch[], filter: ListFilter, today: string): Batch[] {
+  const { period, status, query } = filter;
+  const { referenceTerm } = createSearchTerms(query);
+  return batches.filter(
+    (batch) =>
+      (status === null || batch.status === status) &&
+      batch.reference.includes(referenceTerm) &&
+      isInPeriod(batch.createdAt, period, today),
   );
 }
 

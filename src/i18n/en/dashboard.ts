@@ -9,7 +9,7 @@ export const dashboard = {
     approved: 'Approved',
     done: 'Done',
     underWay: 'Under way',
-    needsChanges: 'Needs changes',
+    needsChanges: 'Needs a fix',
   },
   metrics: {
     codCollected: 'COD collected',

@@ -35,7 +35,7 @@ export const history = {
     filteredSearchMessage: 'Only the chosen date and status were searched.',
     searchAll: 'Search all batches',
   },
-  draftsOnly: 'Only the drafts on this phone are shown. The other batches didn’t load.',
+  savedOnly: 'This list didn’t load, so it shows only what’s saved on this phone.',
   nextPageFailed: 'Older batches didn’t load.',
   refreshFailed: 'We couldn’t refresh this, so it may be out of date.',
 } as const;

@@ -32,7 +32,7 @@ export const reports = {
     open: '{{formattedCount}} to go',
   },
   deliveryCost: 'Delivery cost',
-  deliveryCostNote: 'Not taken out of the cash above. A failed stop still costs its fee.',
+  deliveryCostNote: 'Not deducted from the cash. Includes failed stops.',
   datingRule: 'A stop counts on the day it finished. Stops still to go count today.',
   comparison: {
     dashboard: 'The Dashboard shows {{amount}} because it goes by the day a batch was created.',

@@ -15,6 +15,8 @@ import { BatchRowCard } from './BatchRowCard';
 
 export const FLOATING_BUTTON_CLEARANCE = sizes.button + spacing.lg;
 
+const NEAR_TOP_OFFSET = 1000;
+
 interface BatchListViewProps {
   list: BatchList;
   today: string;
@@ -60,6 +62,9 @@ export function BatchListView({ list, today, emptyView }: BatchListViewProps): R
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
+      onScroll={({ nativeEvent }) =>
+        list.setIsNearTop(nativeEvent.contentOffset.y < NEAR_TOP_OFFSET)
+      }
       onEndReachedThreshold={1}
       onEndReached={list.requestNextPage}
     />
@@ -81,7 +86,7 @@ function ListNotice({ list }: { list: BatchList }): ReactElement | null {
   if (!list.error || list.isNextPageError) return null;
   if (list.hasResponse) return <RefreshFailureNotice style={styles.row} onRetry={list.refetch} />;
   const action = { label: t('common:retry'), onPress: () => void list.refetch() };
-  return <Notice tone="neutral" message={t('draftsOnly')} action={action} style={styles.row} />;
+  return <Notice tone="neutral" message={t('savedOnly')} action={action} style={styles.row} />;
 }
 
 function ListFooter({ list }: { list: BatchList }): ReactElement | null {

@@ -22,13 +22,13 @@ export function EmptyBatchList({
   const clearAction = { variant: 'secondary', onPress: onClearChips } as const;
 
   if (query !== '') {
-    const isFiltered = period !== 'all' || status !== null;
+    const hasChipFilter = period !== 'all' || status !== null;
     return (
       <EmptyView
         icon="search-outline"
         title={t('empty.searchTitle', { query })}
-        message={t(isFiltered ? 'empty.filteredSearchMessage' : 'empty.searchMessage')}
-        action={isFiltered ? { ...clearAction, label: t('empty.searchAll') } : undefined}
+        message={t(hasChipFilter ? 'empty.filteredSearchMessage' : 'empty.searchMessage')}
+        action={hasChipFilter ? { ...clearAction, label: t('empty.searchAll') } : undefined}
       />
     );
   }

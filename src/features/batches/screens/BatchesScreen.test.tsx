@@ -1,4 +1,5 @@
 import { apiMock, mockBatch, respondWithProblem, withholdResponse } from '@test/apiMock';
+import { setIsOnline } from '@test/appContext';
 import { buildStopFields, OSU_PICKUP } from '@test/draftFixtures';
 import { buildBatch, buildStop, buildVendor, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
@@ -25,6 +26,23 @@ function mockTwoPages(getSecondPage = () => [200, { items: [OLDER_BATCH], nextCu
   apiMock
     .onGet('/batches')
     .reply(({ params }) => (params.cursor ? getSecondPage() : [200, firstPage]));
+}
+
+/** The cursor is the page's index. */
+function mockEndlessPages() {
+  apiMock.onGet('/batches').reply(({ params: { cursor = 0 } }) => {
+    const items = Array.from({ length: 20 }, (_, index) =>
+      buildBatch({ id: `${cursor}-${index}` }),
+    );
+    return [200, { items, nextCursor: cursor + 1 }];
+  });
+}
+
+async function scrollList(y: number) {
+  fireEvent.scroll(screen.getByTestId('batch-list'), {
+    nativeEvent: { contentOffset: { x: 0, y } },
+  });
+  await flushRequests();
 }
 
 function getLastListParams() {
@@ -140,7 +158,44 @@ describe('filters', () => {
   });
 });
 
+describe('offline', () => {
+  it('filters the saved batches when a filter cannot be loaded', async () => {
+    mockBatches([buildBatch(), OLDER_BATCH]);
+    await renderApp({ url });
+    await setIsOnline(false);
+
+    await pressButton('Today');
+
+    expect(screen.getByTestId('batch-card')).toHaveTextContent(/B-260611-0007/);
+    expect(screen.getByText(/only what’s saved on this phone/)).toBeOnTheScreen();
+  });
+
+  it('reports an error, not an empty result, when no saved batch matches', async () => {
+    mockBatches([buildBatch()]);
+    await renderApp({ url });
+    await setIsOnline(false);
+
+    await searchBatches('Kofi');
+
+    expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
+  });
+});
+
 describe('paging', () => {
+  it('refetches only two pages once the vendor is back at the top', async () => {
+    mockEndlessPages();
+    const { store } = await renderApp({ url });
+    for (const offset of [2000, 4000, 6000]) await scrollList(offset);
+    expect(getLastListParams().cursor).toBeGreaterThan(1);
+    await scrollList(0);
+    apiMock.resetHistory();
+
+    act(() => void store.dispatch(api.util.invalidateTags(['BatchList'])));
+    await flushRequests();
+
+    expect(apiMock.history.get.filter((request) => request.url === '/batches')).toHaveLength(2);
+  });
+
   it('loads the next page at the end of the list', async () => {
     mockTwoPages();
 

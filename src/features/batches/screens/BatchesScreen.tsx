@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +10,7 @@ import { useStartDraft } from '@/hooks/useStartDraft';
 import { useToday } from '@/hooks/useToday';
 import { useVendor } from '@/hooks/useVendor';
 
+import { isFiltered } from '../batchFilters';
 import { BatchListView, FLOATING_BUTTON_CLEARANCE } from '../components/BatchListView';
 import { EmptyBatchList } from '../components/EmptyBatchList';
 import { FilterChips, type ChipSelection } from '../components/FilterChips';
@@ -28,17 +29,17 @@ export function BatchesScreen(): ReactElement {
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const query = useDebouncedValue(searchText?.trim() ?? '', SEARCH_DELAY_MS);
-  const filter = { ...chips, query };
+  const filter = useMemo(() => ({ ...chips, query }), [chips, query]);
   const list = useBatchList(filter, today);
 
   const isSearching = searchText !== null;
-  const isFiltered = chips.period !== 'all' || chips.status !== null || query !== '';
-  const hasNoBatches = list.hasResponse && list.rows.length === 0 && !isFiltered;
+  const hasNoBatches = list.hasResponse && list.rows.length === 0 && !isFiltered(filter);
   const hasFloatingButton = canCreate && !isSearching && !hasNoBatches;
 
   return (
     <Screen
       hasTabBar
+      shrinksForKeyboard
       testID="batches"
       toastOffset={hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0}
     >

@@ -35,9 +35,7 @@ export function DifferenceRow({ difference, heroName }: DifferenceRowProps): Rea
     >
       <View style={styles.content}>
         <View style={styles.heading}>
-          <Text variant="bodyStrong" style={styles.name}>
-            {difference.recipientName}
-          </Text>
+          <Text variant="bodyStrong">{difference.recipientName}</Text>
           {shortfall > 0 ? (
             <Badge tone="warning" label={t('differences.short', { amount })} />
           ) : (
@@ -69,6 +67,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   content: { flex: 1, gap: spacing.xxs },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1, paddingTop: spacing.xxs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
 }));

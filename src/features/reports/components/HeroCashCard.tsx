@@ -23,12 +23,12 @@ export function HeroCashCard({ hero }: { hero: HeroCash }): ReactElement {
           <IconTile icon="time-outline" tone="warning" size={40} />
         )}
         <View style={styles.labels}>
-          <Text variant="bodyStrong">
-            {heroName ?? t('heroes.noHero')}{' '}
+          <View style={styles.name}>
+            <Text variant="bodyStrong">{heroName ?? t('heroes.noHero')}</Text>
             <Text variant="caption" color="textSecondary">
               {heroCode}
             </Text>
-          </Text>
+          </View>
           <Text variant="caption" color="textSecondary">
             {describeStopCounts(t, totals)}
           </Text>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   labels: { flex: 1, gap: spacing.xxs },
 });

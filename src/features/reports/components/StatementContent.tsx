@@ -71,8 +71,7 @@ export function StatementContent({
           <View style={styles.header}>
             {rangeChips}
             {refreshNotice}
-            <StatementSummary statement={statement} today={today} />
-            {explanationNotice}
+            <StatementSummary statement={statement} today={today} notice={explanationNotice} />
           </View>
         }
       />

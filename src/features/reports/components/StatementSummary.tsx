@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,9 +14,15 @@ import { CashLedger, LedgerLine } from './CashLedger';
 interface StatementSummaryProps {
   statement: CashStatement;
   today: string;
+  /** Shown directly under the collected amount. */
+  notice: ReactNode;
 }
 
-export function StatementSummary({ statement, today }: StatementSummaryProps): ReactElement {
+export function StatementSummary({
+  statement,
+  today,
+  notice,
+}: StatementSummaryProps): ReactElement {
   const { t } = useTranslation('reports');
   const { totals } = statement;
 
@@ -33,6 +39,7 @@ export function StatementSummary({ statement, today }: StatementSummaryProps): R
           {describeStopCounts(t, totals)}
         </Text>
       </BrandGradient>
+      {notice}
       <Card style={styles.card}>
         <CashLedger totals={totals} />
         <Text variant="caption" color="textSecondary">
