@@ -124,15 +124,14 @@ test('a draft made offline is listed once after it syncs', async ({
   await page.getByRole('button', { name: 'Save draft' }).click();
   const cards = getBatchCards(page, 'batches');
   await expect(cards).toHaveText([/Saved on this phone/]);
-  const listWithDraft = page.waitForResponse(
-    async (response) =>
-      new URL(response.url()).pathname === '/batches' &&
-      response.request().method() === 'GET' &&
-      (await response.text()).includes('"draft"'),
-  );
 
   await network.goOnline();
-  await listWithDraft;
-
   await expect(cards).toHaveText([/^B-\d{6}-\d{4}/]);
+  // A sync does not refetch the list. A new filter's response holds the server's copy.
+  const draftList = page.waitForResponse('**/batches?*status=draft');
+  await pressChip(page, 'Draft');
+  expect((await (await draftList).json()).items).toHaveLength(1);
+
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(cards).toHaveCount(1);
 });
