@@ -2,6 +2,8 @@ import type { StopFields, StopFormValues } from '@/store/slices/drafts';
 
 export const OSU_PICKUP = { lat: 5.5602, lng: -0.1823, addressText: 'Osu' };
 
+export const OUTSIDE_ZONES = { lat: 9.4, lng: -0.85 };
+
 export function buildStopFields(overrides: Partial<StopFields> = {}): StopFields {
   return {
     recipientName: 'Ama Owusu',

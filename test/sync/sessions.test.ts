@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { api } from '@/store/api';
 import { signOut } from '@/store/session';
+import { endSession } from '@/store/slices/sessionSlice';
 
 import { buildStopFields } from '../draftFixtures';
 import { sumLengths } from '../memoryStorage';
@@ -42,6 +43,24 @@ describe('a 401', () => {
     await phone.signIn(await Account.create());
 
     expect(phone.drafts).toEqual([]);
+  });
+});
+
+describe('a submit that is queued when the session ends', () => {
+  it('is not sent in the next session', async () => {
+    const draftId = phone.createDraft('Ama');
+    const heldRequest = phone.network.holdOnce(/POST/);
+    void phone.syncDraft(draftId);
+    const submit = phone.submitDraft(draftId);
+    const releaseRequest = await heldRequest;
+    phone.dispatch(endSession('expired'));
+    await phone.signIn(account);
+
+    releaseRequest('none');
+    await submit;
+    await phone.syncDraft(draftId);
+
+    expect(await account.listBatches()).toMatchObject([{ status: 'draft' }]);
   });
 });
 

@@ -1,7 +1,6 @@
 import { draftActions, getStopFields, hasUnsyncedContent } from '@/store/slices/drafts';
-import { openServerDraft, refreshDraft } from '@/store/sync';
-
 import { createRandom } from '@/utils/createRandom';
+
 import { Account } from './support/Account';
 import { Phone } from './support/Phone';
 
@@ -33,7 +32,7 @@ async function runSimulation(seed, phoneCount) {
 
   async function expireAndSignIn(phone, draft) {
     await phone.expireSession();
-    await phone.dispatch(refreshDraft(draft.id));
+    await phone.refreshDraft(draft.id);
     await phone.relaunch();
     await phone.signIn(account);
   }
@@ -48,12 +47,12 @@ async function runSimulation(seed, phoneCount) {
     phone.dispatch(draftActions.saveStop({ draftId: draft.id, stopId: stop.id, fields }));
   };
   const syncAndWait = (phone, draft) => phone.syncDraft(draft.id);
-  const syncWithoutWaiting = (phone, draft) => void phone.dispatch(refreshDraft(draft.id));
+  const syncWithoutWaiting = (phone, draft) => void phone.refreshDraft(draft.id);
   const relaunchPhone = (phone) => phone.relaunch();
   const deliverDelayed = () => pickOne([...networks]).deliverDelayed();
   const openOtherDraft = async (phone) => {
     const batch = pickOne(await account.listBatches());
-    if (batch) await phone.dispatch(openServerDraft(batch)).catch(() => {});
+    if (batch) await phone.openServerDraft(batch).catch(() => {});
   };
   const steps = [
     addStop,

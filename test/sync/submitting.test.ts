@@ -1,5 +1,5 @@
 import { api } from '@/store/api';
-import { draftActions, selectStopForms } from '@/store/slices/drafts';
+import { selectStopForms } from '@/store/slices/drafts';
 import { submitDraft } from '@/store/sync';
 
 import { HALF_TYPED_STOP } from '../draftFixtures';
@@ -32,11 +32,26 @@ describe('submitting a draft', () => {
   });
 
   it('moves an unfinished stop to a new draft', async () => {
-    phone.dispatch(draftActions.setStopForm({ draftId, formKey: 'new', values: HALF_TYPED_STOP }));
+    phone.typeInStopForm(draftId);
 
     const { remainderDraftId } = await phone.submitDraft(draftId);
 
     expect(selectStopForms(phone.state, remainderDraftId)).toEqual({ new: HALF_TYPED_STOP });
+  });
+
+  it('moves an unfinished stop only once when the app is killed between two writes', async () => {
+    phone.typeInStopForm(draftId);
+    const heldRequest = phone.network.holdOnce(/submit/);
+    const submit = phone.submitDraft(draftId);
+    const releaseRequest = await heldRequest;
+    phone.storage.multiRemove = () => new Promise(() => {});
+    releaseRequest('none');
+    await submit;
+
+    await phone.relaunch();
+    await phone.syncDraft(draftId);
+
+    expect(phone.drafts).toHaveLength(1);
   });
 
   it("returns the server's total when it differs from the expected one", async () => {

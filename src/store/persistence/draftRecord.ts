@@ -79,5 +79,6 @@ export function decodeDraft(record: DraftRecord, chunksById: Map<string, Chunk>)
     pendingSave: pendingSave && { ...pendingSave, content: decodeContent(pendingSave.content) },
   };
   if (!isDamaged) return { draft, chunks, isDamaged };
-  return { draft: { ...buildDraft(draft), id: draft.id }, chunks, isDamaged };
+  const recoveredDraft = { ...buildDraft(draft), id: draft.id, isDeleted: draft.isDeleted };
+  return { draft: recoveredDraft, chunks, isDamaged };
 }

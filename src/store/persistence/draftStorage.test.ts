@@ -27,6 +27,13 @@ async function saveDrafts(...stopCounts: number[]) {
   return { storage, drafts: Object.values(state.byId), applyAndSave, loadAgain, findKey };
 }
 
+async function launchWithReadError(storage, unreadableKey) {
+  const getItem = (key) =>
+    key === unreadableKey ? Promise.reject(new Error('I/O error')) : storage.getItem(key);
+  const draftStorage = createDraftStorage({ ...storage, getItem }, 'vendor-1');
+  await draftStorage.save(await draftStorage.load());
+}
+
 describe('draft storage', () => {
   it('loads the drafts that were saved', async () => {
     const { drafts, loadAgain } = await saveDrafts(3, 250);
@@ -149,13 +156,29 @@ describe('damaged draft storage', () => {
 
   it('deletes nothing of a draft whose read failed once', async () => {
     const { storage, drafts, loadAgain, findKey } = await saveDrafts(150);
-    const unreadableKey = findKey('Recipient 150');
-    const getItem = (key) =>
-      key === unreadableKey ? Promise.reject(new Error('I/O error')) : storage.getItem(key);
-    const draftStorage = createDraftStorage({ ...storage, getItem }, 'vendor-1');
 
-    await draftStorage.save(await draftStorage.load());
+    await launchWithReadError(storage, findKey('Recipient 150'));
 
     expect(Object.values((await loadAgain()).byId)).toEqual(drafts);
+  });
+
+  it('keeps an unfinished Stop Form whose read failed once', async () => {
+    const { storage, drafts, applyAndSave, loadAgain, findKey } = await saveDrafts(1);
+    const draftId = drafts[0].id;
+    await applyAndSave(
+      draftActions.setStopForm({ draftId, formKey: 'new', values: HALF_TYPED_STOP }),
+    );
+
+    await launchWithReadError(storage, findKey('forms:'));
+
+    expect((await loadAgain()).stopFormsByDraftId[draftId]).toEqual({ new: HALF_TYPED_STOP });
+  });
+
+  it('does not bring back a deleted draft when a chunk is damaged', async () => {
+    const { storage, drafts, applyAndSave, loadAgain, findKey } = await saveDrafts(150);
+    await applyAndSave(draftActions.deleteDraft({ draftId: drafts[0].id }));
+    storage.entries.set(findKey('Recipient 150'), 'damaged');
+
+    expect(Object.values((await loadAgain()).byId)).toMatchObject([{ isDeleted: true }]);
   });
 });

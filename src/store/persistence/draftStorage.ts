@@ -87,7 +87,8 @@ export function createDraftStorage(storage: KeyValueStorage, vendorId: string): 
       byId[draft.id] = draft;
       if (stopForms) stopFormsByDraftId[draft.id] = stopForms;
       if (!decoded.isDamaged) storedEntries.set(name, { source: draft, chunks: decoded.chunks });
-      [name, FORMS_PREFIX + draft.id].forEach((usedName) => removableNames.add(usedName));
+      removableNames.add(name);
+      if (stopForms) removableNames.add(FORMS_PREFIX + draft.id);
     }
     if (!hasReadError) {
       for (const name of [...valuesByName.keys(), ...damagedNames]) removableNames.add(name);

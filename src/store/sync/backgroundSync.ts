@@ -6,7 +6,7 @@ import { hasUnsyncedContent } from '../slices/drafts/draft';
 import type { Draft } from '../slices/drafts/types';
 import { selectToken } from '../slices/sessionSlice';
 import type { AppStore, RootState } from '../types';
-import { refreshDraft, syncDraft, type SyncOutcome } from './index';
+import { refreshDraft, syncDraft } from './queuedSync';
 
 export const SYNC_DEBOUNCE_MS = 1_000;
 
@@ -32,6 +32,8 @@ function selectSyncContext(state: RootState): string | null {
 export function startBackgroundSync(store: AppStore): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let isRunning = false;
+  let isRerunDue = false;
   let failureCount = 0;
   let isRefreshDue = false;
   let context: string | null = null;
@@ -43,19 +45,27 @@ export function startBackgroundSync(store: AppStore): () => void {
   }
 
   async function syncDrafts(): Promise<void> {
+    // Attempts that queued up behind a hanging request would each delay Submit by a timeout.
+    isRerunDue = isRunning;
+    if (isRunning) return;
+
     const drafts = Object.values(draftsById);
     const isRefresh = isRefreshDue;
     isRefreshDue = false;
-    const outcomes: SyncOutcome[] = await Promise.all(
+    isRunning = true;
+    const outcomes = await Promise.all(
       isRefresh
         ? drafts.map(({ id }) => store.dispatch(refreshDraft(id)))
         : drafts.filter(needsSync).map(({ id }) => store.dispatch(syncDraft(id))),
     );
+    isRunning = false;
+
     if (outcomes.some(({ status }) => status === 'failed')) {
       isRefreshDue ||= isRefresh;
       scheduleSync(calculateBackoffMs(failureCount++));
     } else {
       failureCount = 0;
+      if (isRerunDue) scheduleSync(SYNC_DEBOUNCE_MS);
     }
   }
 

@@ -1,124 +1,44 @@
 import { createId } from '@/utils/createId';
 
-import { api, toApiError, type Batch, type StopInput } from '../api';
-import { isTransientError } from '../api/apiError';
-import { removeCachedBatch } from '../api/batchCache';
 import { storeDrafts } from '../persistence/storeDrafts';
-import { getStopFields, hasUnsyncedContent } from '../slices/drafts/draft';
+import { belongsOnServer, hasUnsyncedContent } from '../slices/drafts/draft';
 import { draftActions } from '../slices/drafts/draftsSlice';
-import type { Draft, DraftStop, PendingSave } from '../slices/drafts/types';
+import { selectDraft, selectDraftIncludingDeleted } from '../slices/drafts/selectors';
+import type { Draft } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
-import {
-  addRemoteChangeNotice,
-  adoptRemoteChange,
-  retireDraft,
-  selectSyncedDraft,
-} from './reconcile';
-import { isConflictError, recordRejection } from './rejection';
-import { fetchBatch } from './remoteBatch';
+import { sendDeletion } from './deletion';
+import { sendPendingSave } from './save';
 import { resolvePendingSubmit } from './submit';
-import type { SyncOutcome } from './types';
+import type { SyncOutcome, WriteOutcome } from './types';
 
-const SYNCED: SyncOutcome = { status: 'synced' };
-
-function toStopInput(stop: DraftStop): StopInput {
-  return { id: stop.serverId, ...getStopFields(stop) };
+/** A refused draft is saved again even without an edit, since zones or approval may have changed. */
+function needsSave(draft: Draft): boolean {
+  return hasUnsyncedContent(draft) || (draft.rejection !== null && belongsOnServer(draft));
 }
 
-function requestSave(draft: Draft, save: PendingSave): AppThunk<Promise<Batch>> {
-  return (dispatch) => {
-    const { pickup, note, stops } = save.content;
-    const content = {
-      pickupLat: pickup.lat,
-      pickupLng: pickup.lng,
-      pickupAddressText: pickup.addressText,
-      note,
-      stops: stops.map(toStopInput),
-    };
-    const header = { 'Idempotency-Key': save.idempotencyKey };
-    const { batchId: id, serverVersion: version } = draft;
-    const { createBatch, updateBatch } = api.endpoints;
-
-    if (version === null) {
-      const request = { ...header, createBatchInput: { id, ...content } };
-      return dispatch(createBatch.initiate(request, { track: false })).unwrap();
-    }
-    const request = { ...header, id, updateBatchInput: { version, ...content } };
-    return dispatch(updateBatch.initiate(request, { track: false })).unwrap();
+function queueNextSave(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), draftId);
+    if (!draft || draft.pendingSave || !needsSave(draft)) return;
+    const { pickup, note, stops, revision } = draft;
+    const save = { idempotencyKey: createId(), revision, content: { pickup, note, stops } };
+    dispatch(draftActions.queueSave({ draftId, save }));
   };
 }
 
-function sendPendingSave(draft: Draft, save: PendingSave): AppThunk<Promise<SyncOutcome>> {
-  return async (dispatch) => {
-    const draftId = draft.id;
-    try {
-      const { id, version, reference } = await dispatch(requestSave(draft, save));
-      dispatch(draftActions.confirmSave({ draftId, version, reference }));
-      dispatch(
-        api.util.invalidateTags([
-          { type: 'Batch', id },
-          { type: 'StopList', id },
-        ]),
-      );
-      return SYNCED;
-    } catch (thrown) {
-      const error = toApiError(thrown);
-      if (isTransientError(error)) return { status: 'failed', error };
-
-      if (isConflictError(error)) {
-        await dispatch(adoptRemoteChange(draftId, await dispatch(fetchBatch(draft.batchId))));
-        return { status: 'conflict' };
-      }
-      // A 403 does not tell whether an earlier attempt was applied, so the save stays pending.
-      const isAnswered = error.status !== 403;
-      const revision = isAnswered ? save.revision : draft.revision;
-      if (isAnswered) dispatch(draftActions.dropPendingSave({ draftId }));
-      dispatch(recordRejection(draftId, { revision, stops: save.content.stops }, error));
-      return { status: 'rejected', error };
-    }
-  };
-}
-
-function sendDeletion(draft: Draft): AppThunk<Promise<SyncOutcome>> {
-  return async (dispatch) => {
-    if (draft.serverVersion !== null || draft.pendingSave) {
-      const request = api.endpoints.deleteBatch.initiate({ id: draft.batchId }, { track: false });
-      const response = await dispatch(request);
-      const error = response.error && toApiError(response.error);
-      if (error?.code === 'batch_changed') {
-        const batch = await dispatch(fetchBatch(draft.batchId));
-        dispatch(retireDraft(draft.id, batch));
-        dispatch(addRemoteChangeNotice(draft, batch, null));
-        return { status: 'conflict' };
-      }
-      if (error && error.code !== 'not_found') return { status: 'failed', error };
-      dispatch(removeCachedBatch(draft.batchId));
-    }
-    dispatch(draftActions.removeDraft({ draftId: draft.id }));
-    return SYNCED;
-  };
-}
-
-/** Sends the next write of a draft. Resolves to null when there is none. */
-function sendNextWrite(draftId: string): AppThunk<Promise<SyncOutcome | null>> {
+function sendNextWrite(draftId: string): AppThunk<Promise<WriteOutcome>> {
   return async (dispatch, getState) => {
-    const latest = selectSyncedDraft(getState(), draftId);
-    if (latest && !latest.pendingSave && !latest.isDeleted && hasUnsyncedContent(latest)) {
-      const { pickup, note, stops, revision } = latest;
-      const save = { idempotencyKey: createId(), revision, content: { pickup, note, stops } };
-      dispatch(draftActions.queueSave({ draftId, save }));
-    }
+    dispatch(queueNextSave(draftId));
     await dispatch(storeDrafts());
 
-    // Read again: if the session ended meanwhile, the draft is gone and must not be sent.
-    const draft = selectSyncedDraft(getState(), draftId);
-    if (!draft) return null;
+    // If the session ended during the storage write, the draft is gone and must not be sent.
+    const draft = selectDraftIncludingDeleted(getState(), draftId);
+    if (!draft) return { status: 'synced' };
     if (draft.pendingSubmit) return dispatch(resolvePendingSubmit(draft));
-    // An unanswered create goes first, so that it cannot arrive after the deletion.
-    const mayBeCreated = draft.serverVersion === null && draft.pendingSave && !draft.rejection;
-    if (draft.isDeleted && !mayBeCreated) return dispatch(sendDeletion(draft));
+    // An unanswered save precedes a deletion too, so that it cannot arrive afterwards.
     if (draft.pendingSave) return dispatch(sendPendingSave(draft, draft.pendingSave));
-    return hasUnsyncedContent(draft) ? SYNCED : null;
+    if (draft.isDeleted) return dispatch(sendDeletion(draft));
+    return needsSave(draft) ? null : { status: 'synced' };
   };
 }
 
@@ -127,7 +47,7 @@ export function pushChanges(draftId: string): AppThunk<Promise<SyncOutcome>> {
   return async (dispatch) => {
     for (;;) {
       const outcome = await dispatch(sendNextWrite(draftId));
-      if (outcome?.status !== 'synced') return outcome ?? SYNCED;
+      if (outcome) return outcome;
     }
   };
 }

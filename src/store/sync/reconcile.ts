@@ -4,15 +4,15 @@ import { api, type Batch } from '../api';
 import { removeCachedBatch, storeChangedBatch } from '../api/batchCache';
 import { buildDraft, hasLocalOnlyWork, hasUnsyncedContent } from '../slices/drafts/draft';
 import { draftActions } from '../slices/drafts/draftsSlice';
-import { selectStopForms } from '../slices/drafts/selectors';
-import { NEW_STOP_FORM_KEY, type Draft, type StopForms } from '../slices/drafts/types';
-import type { AppThunk, RootState } from '../types';
+import {
+  selectDraft,
+  selectDraftIncludingDeleted,
+  selectEditedStopIds,
+  selectStopForms,
+} from '../slices/drafts/selectors';
+import type { Draft } from '../slices/drafts/types';
+import type { AppThunk } from '../types';
 import { fetchContent, getRemoteChange } from './remoteBatch';
-
-/** Includes a draft whose deletion is not synced yet. */
-export function selectSyncedDraft(state: RootState, draftId: string): Draft | undefined {
-  return state.drafts.byId[draftId];
-}
 
 export function addRemoteChangeNotice(
   draft: Draft,
@@ -26,57 +26,73 @@ export function addRemoteChangeNotice(
   };
 }
 
-/**
- * Removes a draft whose batch is no longer a draft on the server. Returns the id of the draft that
- * keeps the work that the server never got, or null when there was none.
- */
-export function retireDraft(draftId: string, batch: Batch | null): AppThunk<string | null> {
+/** Copies the pasted rows and the unfinished stop of `draft`, if any, to a new draft. */
+function addRemainderDraft(draft: Draft): AppThunk<string | null> {
   return (dispatch, getState) => {
-    const draft = selectSyncedDraft(getState(), draftId);
-    if (!draft) return null;
-    dispatch(batch ? storeChangedBatch(batch) : removeCachedBatch(draft.batchId));
-    dispatch(api.util.invalidateTags([{ type: 'StopList', id: draft.batchId }, 'Recipients']));
-
-    if (!draft.isDeleted && hasUnsyncedContent(draft)) {
-      dispatch(draftActions.detachFromBatch(draft));
-      return draft.id;
+    const stopForms = selectStopForms(getState(), draft.id);
+    if (!hasLocalOnlyWork(draft, stopForms)) return null;
+    // The id is derived, so that a kill before `draft` leaves the storage causes no second copy.
+    const id = draft.batchId;
+    if (!selectDraftIncludingDeleted(getState(), id)) {
+      const remainder = buildDraft({ pickup: draft.pickup, importRows: draft.importRows });
+      dispatch(draftActions.addDraft({ draft: { ...remainder, id }, stopForms }));
     }
-
-    const newStopForm = selectStopForms(getState(), draftId)[NEW_STOP_FORM_KEY];
-    const stopForms: StopForms = newStopForm ? { [NEW_STOP_FORM_KEY]: newStopForm } : {};
-    let remainder: Draft | null = null;
-    if (!draft.isDeleted && hasLocalOnlyWork(draft, stopForms)) {
-      remainder = buildDraft({ pickup: draft.pickup, importRows: draft.importRows });
-      dispatch(draftActions.addDraft({ draft: remainder, stopForms }));
-    }
-    dispatch(draftActions.removeDraft({ draftId }));
-    return remainder?.id ?? null;
+    return id;
   };
 }
 
 /**
- * Brings a draft into line with `batch`, which another phone changed or (null) deleted. Unsynced
- * edits survive as a new batch, and a notice says so. Resolves to true when it added a notice.
+ * Ends the link between a draft and its batch, which the phone can no longer write to. Returns the
+ * id of the draft that keeps the work that the server never got, or null when there was none.
+ */
+export function unlinkDraft(draftId: string, batch: Batch | null): AppThunk<string | null> {
+  return (dispatch, getState) => {
+    const draft = selectDraftIncludingDeleted(getState(), draftId);
+    if (!draft) return null;
+    dispatch(batch ? storeChangedBatch(batch) : removeCachedBatch(draft.batchId));
+    dispatch(api.util.invalidateTags([{ type: 'StopList', id: draft.batchId }, 'Recipients']));
+
+    const hasEdits =
+      hasUnsyncedContent(draft) || selectEditedStopIds(getState(), draftId).length > 0;
+    if (hasEdits && !draft.isDeleted) {
+      dispatch(draftActions.detachFromBatch(draft));
+      return draftId;
+    }
+    const remainderDraftId = draft.isDeleted ? null : dispatch(addRemainderDraft(draft));
+    dispatch(draftActions.removeDraft({ draftId }));
+    return remainderDraftId;
+  };
+}
+
+/**
+ * Applies `batch`, which another phone changed or (null) deleted, to a draft. Unsynced edits
+ * survive as a new batch, and a local deletion is abandoned. Resolves to true when it added a
+ * notice, which it does in both cases.
  */
 export function adoptRemoteChange(
   draftId: string,
   batch: Batch | null,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const draft = selectSyncedDraft(getState(), draftId);
+    const draft = selectDraftIncludingDeleted(getState(), draftId);
     if (!draft) return false;
 
-    if (batch?.status === 'draft' && !hasUnsyncedContent(draft)) {
+    if (batch?.status === 'draft' && !draft.isDeleted && !hasUnsyncedContent(draft)) {
       const content = await dispatch(fetchContent(batch, draft.stops));
-      // After an edit during the download, the next save meets the conflict instead.
-      if (selectSyncedDraft(getState(), draftId)?.revision === draft.revision) {
+      // After an edit or a deletion during the download, the next write meets the conflict.
+      if (selectDraft(getState(), draftId)?.revision !== draft.revision) return false;
+      const keepsEditedStops = selectEditedStopIds(getState(), draftId).every((stopId) =>
+        content.stops.some(({ id }) => id === stopId),
+      );
+      if (keepsEditedStops) {
         dispatch(draftActions.replaceContent({ draftId, content, version: batch.version }));
+        return false;
       }
-      return false;
     }
 
-    const keptDraftId = dispatch(retireDraft(draftId, batch));
-    if (keptDraftId) dispatch(addRemoteChangeNotice(draft, batch, keptDraftId));
-    return keptDraftId !== null;
+    const keptDraftId = dispatch(unlinkDraft(draftId, batch));
+    const needsNotice = keptDraftId !== null || (draft.isDeleted && batch !== null);
+    if (needsNotice) dispatch(addRemoteChangeNotice(draft, batch, keptDraftId));
+    return needsNotice;
   };
 }

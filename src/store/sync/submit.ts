@@ -4,40 +4,41 @@ import { api, toApiError, type Batch, type Tariff } from '../api';
 import { isTransientError } from '../api/apiError';
 import { storeDrafts } from '../persistence/storeDrafts';
 import { draftActions } from '../slices/drafts/draftsSlice';
+import { selectDraftIncludingDeleted, selectEditedStopIds } from '../slices/drafts/selectors';
 import type { Draft } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
-import {
-  addRemoteChangeNotice,
-  adoptRemoteChange,
-  retireDraft,
-  selectSyncedDraft,
-} from './reconcile';
+import { addRemoteChangeNotice, adoptRemoteChange, unlinkDraft } from './reconcile';
 import { isConflictError, recordRejection } from './rejection';
-import { fetchBatch } from './remoteBatch';
-import type { SyncOutcome } from './types';
+import { fetchBatch, getRemoteChange } from './remoteBatch';
+import type { SyncOutcome, WriteOutcome } from './types';
 
 function finishSubmit(draftId: string, batch: Batch): AppThunk<SyncOutcome> {
-  return (dispatch) => {
-    const remainderDraftId = dispatch(retireDraft(draftId, batch));
+  return (dispatch, getState) => {
+    // The vendor has agreed to discard the half-typed edits of the submitted stops.
+    for (const formKey of selectEditedStopIds(getState(), draftId)) {
+      dispatch(draftActions.discardStopForm({ draftId, formKey }));
+    }
+    const remainderDraftId = dispatch(unlinkDraft(draftId, batch));
     return { status: 'submitted', batch, remainderDraftId };
   };
 }
 
 /**
  * Reads the batch to learn whether an unanswered submit went through. The submit is not resent,
- * because the vendor may no longer want it by the time the network is back.
+ * because the vendor may no longer want it by the time the network is back. Resolves to null when
+ * the batch is unchanged.
  */
-export function resolvePendingSubmit(draft: Draft): AppThunk<Promise<SyncOutcome>> {
-  return async (dispatch, getState) => {
+export function resolvePendingSubmit(draft: Draft): AppThunk<Promise<WriteOutcome>> {
+  return async (dispatch) => {
     const draftId = draft.id;
     const batch = await dispatch(fetchBatch(draft.batchId));
-    const { pendingSubmit } = selectSyncedDraft(getState(), draftId) ?? {};
-    if (batch?.submittedAt && batch.totalCost === pendingSubmit?.expectedTotalCost) {
+    const isSubmitted = batch !== null && getRemoteChange(batch) === 'submitted';
+    if (isSubmitted && batch.totalCost === draft.pendingSubmit?.expectedTotalCost) {
       return dispatch(finishSubmit(draftId, batch));
     }
 
     dispatch(draftActions.setPendingSubmit({ draftId, pendingSubmit: null }));
-    if (batch?.version === draft.serverVersion) return { status: 'synced' };
+    if (batch?.version === draft.serverVersion) return null;
     const hasNotice = await dispatch(adoptRemoteChange(draftId, batch));
     if (!hasNotice) dispatch(addRemoteChangeNotice(draft, batch, null));
     return { status: 'conflict' };
@@ -59,7 +60,7 @@ export function sendSubmit(
   return async (dispatch, getState) => {
     dispatch(draftActions.setPendingSubmit({ draftId, pendingSubmit: { expectedTotalCost } }));
     await dispatch(storeDrafts());
-    const draft = selectSyncedDraft(getState(), draftId);
+    const draft = selectDraftIncludingDeleted(getState(), draftId);
     if (!draft || draft.serverVersion === null) return { status: 'conflict' };
 
     const request = {
@@ -72,8 +73,7 @@ export function sendSubmit(
 
     const error = toApiError(response.error);
     if (isTransientError(error) || isConflictError(error)) {
-      const outcome = await dispatch(resolvePendingSubmit(draft));
-      return outcome.status === 'synced' ? { status: 'failed', error } : outcome;
+      return (await dispatch(resolvePendingSubmit(draft))) ?? { status: 'failed', error };
     }
 
     dispatch(draftActions.setPendingSubmit({ draftId, pendingSubmit: null }));
@@ -82,7 +82,7 @@ export function sendSubmit(
       dispatch(storeTariff(tariff));
       return { status: 'price_changed', totalCost };
     }
-    dispatch(recordRejection(draftId, draft, error));
+    dispatch(recordRejection(draft, error));
     return { status: 'rejected', error };
   };
 }

@@ -13,3 +13,6 @@ export type SyncOutcome =
   | { status: 'rejected'; error: ApiError }
   /** The request can be tried again. */
   | { status: 'failed'; error: ApiError };
+
+/** Null when a write is settled and the draft's next one, if any, can follow. */
+export type WriteOutcome = SyncOutcome | null;

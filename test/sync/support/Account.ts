@@ -8,6 +8,7 @@ import type { Batch, BatchPage, CityList, StopList } from '@/store/api';
 import { OSU_PICKUP } from '../../draftFixtures';
 
 const PASSWORD = 'sync-test-password';
+const PICKUPS_BY_CITY = { Accra: OSU_PICKUP, Kumasi: { lat: 6.692, lng: -1.623 } };
 
 export async function callApi<Result>(
   requestLine: string,
@@ -41,19 +42,24 @@ export class Account {
       email,
       password: PASSWORD,
     });
-    const { items: cities } = await callApi<CityList>('GET /cities', token);
-    await callApi('PUT /vendor', token, {
+    const account = new Account(email, token);
+    await account.setCity('Accra');
+    return account;
+  }
+
+  /** Saves the profile in `cityName`, and has the operator approve it. */
+  async setCity(cityName: keyof typeof PICKUPS_BY_CITY): Promise<void> {
+    const { items: cities } = await callApi<CityList>('GET /cities', this.token);
+    await callApi('PUT /vendor', this.token, {
       businessName: 'Test Kitchen',
       vendorType: 'restaurant',
       contactName: 'Akosua Ofori',
       contactPhone: '0240000200',
-      cityId: cities.find(({ name }) => name === 'Accra')?.id,
-      pickupLat: OSU_PICKUP.lat,
-      pickupLng: OSU_PICKUP.lng,
+      cityId: cities.find(({ name }) => name === cityName)?.id,
+      pickupLat: PICKUPS_BY_CITY[cityName].lat,
+      pickupLng: PICKUPS_BY_CITY[cityName].lng,
     });
-    const account = new Account(email, token);
-    await account.setApproval('approved');
-    return account;
+    await this.setApproval('approved');
   }
 
   createSession(): Promise<Credentials> {
@@ -63,6 +69,10 @@ export class Account {
   async setApproval(approvalStatus: ApprovalStatus): Promise<void> {
     const body = JSON.stringify({ email: this.email, approvalStatus });
     await fetch(String(process.env.SYNC_TEST_OPERATOR_URL), { method: 'POST', body });
+  }
+
+  async cancelBatch({ id, version }: Batch): Promise<void> {
+    await callApi(`POST /batches/${id}/cancel`, this.token, { version });
   }
 
   /** Oldest first. */

@@ -6,12 +6,14 @@ import { text } from 'node:stream/consumers';
 /** With `delay_request` the phone sees a failure, and the request arrives at `deliverDelayed`. */
 export type Fault = 'none' | 'drop_request' | 'drop_response' | 'repeat_request' | 'delay_request';
 
+type ReleaseRequest = (fault: Fault) => void;
+
 const FORWARDED_HEADERS = ['authorization', 'content-type', 'idempotency-key'];
 
 /** A loopback proxy between one phone and the server. */
 export class FaultyNetwork {
   /** Takes a request line such as `POST /batches`. */
-  chooseFault: (requestLine: string) => Fault = () => 'none';
+  chooseFault: (requestLine: string) => Fault | Promise<Fault> = () => 'none';
   readonly requestLines: string[] = [];
   private readonly delayedRequests: (() => Promise<unknown>)[] = [];
   private readonly server = createServer((request, response) => {
@@ -30,11 +32,22 @@ export class FaultyNetwork {
 
   /** Applies `fault` to the next request whose line matches `pattern`. */
   failOnce(pattern: RegExp, fault: Fault): void {
+    this.interceptOnce(pattern, () => fault);
+  }
+
+  /** Holds back the next request whose line matches `pattern`. Resolves once it has been sent. */
+  holdOnce(pattern: RegExp): Promise<ReleaseRequest> {
+    return new Promise((resolve) => {
+      this.interceptOnce(pattern, () => new Promise<Fault>((release) => resolve(release)));
+    });
+  }
+
+  private interceptOnce(pattern: RegExp, getFault: () => Fault | Promise<Fault>): void {
     const previousChoice = this.chooseFault;
     this.chooseFault = (requestLine) => {
       if (!pattern.test(requestLine)) return previousChoice(requestLine);
       this.chooseFault = previousChoice;
-      return fault;
+      return getFault();
     };
   }
 
@@ -55,7 +68,7 @@ export class FaultyNetwork {
 
     const requestLine = `${request.method} ${request.url}`;
     this.requestLines.push(requestLine);
-    const fault = this.chooseFault(requestLine);
+    const fault = await this.chooseFault(requestLine);
     if (fault === 'delay_request') this.delayedRequests.push(send);
     if (fault === 'delay_request' || fault === 'drop_request') return void response.destroy();
     if (fault === 'repeat_request') await send();

@@ -1,20 +1,27 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Credentials, FileService, Services } from '@/services/types';
-import { api } from '@/store/api';
+import { api, type Batch } from '@/store/api';
 import { createStore } from '@/store/createStore';
 import { restoreSession, startSession } from '@/store/session';
 import {
   calculateTotalCost,
   draftActions,
+  NEW_STOP_FORM_KEY,
   selectListedDrafts,
   type Draft,
   type StopFields,
 } from '@/store/slices/drafts';
-import { submitDraft, syncDraft, type SyncOutcome } from '@/store/sync';
+import {
+  openServerDraft,
+  refreshDraft,
+  submitDraft,
+  syncDraft,
+  type SyncOutcome,
+} from '@/store/sync';
 import type { AppDispatch, AppStore, RootState } from '@/store/types';
 
-import { buildStopFields, OSU_PICKUP } from '../../draftFixtures';
+import { buildStopFields, HALF_TYPED_STOP, OSU_PICKUP } from '../../draftFixtures';
 import { createMemoryStorage } from '../../memoryStorage';
 import { callApi, type Account } from './Account';
 import { FaultyNetwork } from './FaultyNetwork';
@@ -109,6 +116,23 @@ export class Phone {
   addStop(draftId: string, recipientName: string, overrides?: Partial<StopFields>): void {
     const fields = buildStopFields({ recipientName, ...overrides });
     this.dispatch(draftActions.saveStop({ draftId, fields }));
+  }
+
+  deleteDraft(draftId: string): void {
+    this.dispatch(draftActions.deleteDraft({ draftId }));
+  }
+
+  /** Leaves the Stop Form half-typed: the one that adds a stop, or the one that edits `stopId`. */
+  typeInStopForm(draftId: string, stopId = NEW_STOP_FORM_KEY): void {
+    this.dispatch(draftActions.setStopForm({ draftId, formKey: stopId, values: HALF_TYPED_STOP }));
+  }
+
+  openServerDraft(batch: Batch): Promise<string> {
+    return this.dispatch(openServerDraft(batch));
+  }
+
+  refreshDraft(draftId: string): Promise<SyncOutcome> {
+    return this.dispatch(refreshDraft(draftId));
   }
 
   syncDraft(draftId: string): Promise<SyncOutcome> {

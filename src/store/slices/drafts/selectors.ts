@@ -2,7 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { hasLocalOnlyWork, hasUnsyncedContent, isBlankDraft } from './draft';
-import type { Draft, DraftNotice, DraftsState, StopForms } from './types';
+import {
+  NEW_STOP_FORM_KEY,
+  type Draft,
+  type DraftNotice,
+  type DraftsState,
+  type StopForms,
+} from './types';
 
 interface State {
   drafts: DraftsState;
@@ -10,9 +16,14 @@ interface State {
 
 const NO_STOP_FORMS: StopForms = {};
 
+/** A deleted draft stays in the state until the server has deleted it too. */
+export function selectDraftIncludingDeleted(state: State, draftId: string): Draft | undefined {
+  return state.drafts.byId[draftId];
+}
+
 /** Returns undefined once the draft is deleted or submitted. */
 export function selectDraft(state: State, draftId: string): Draft | undefined {
-  const draft = state.drafts.byId[draftId];
+  const draft = selectDraftIncludingDeleted(state, draftId);
   return draft?.isDeleted ? undefined : draft;
 }
 
@@ -22,6 +33,11 @@ export function selectDraftByBatchId(state: State, batchId: string): Draft | und
 
 export function selectStopForms(state: State, draftId: string): StopForms {
   return state.drafts.stopFormsByDraftId[draftId] ?? NO_STOP_FORMS;
+}
+
+/** The ids of the stops that have a half-typed edit. */
+export function selectEditedStopIds(state: State, draftId: string): string[] {
+  return Object.keys(selectStopForms(state, draftId)).filter((key) => key !== NEW_STOP_FORM_KEY);
 }
 
 /** The drafts to show in lists, newest first. */

@@ -85,6 +85,7 @@ export const syncReducers = {
     if (!draft) return;
     Object.assign(draft, payload.content);
     draft.serverVersion = payload.version;
+    draft.pendingSave = null;
     draft.rejection = null;
   },
 
