@@ -1,5 +1,5 @@
 // Each component renders a View with its props, so that tests can read them and fire their events.
-import { useEffect, useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 export const animateToRegion = jest.fn();
@@ -9,9 +9,10 @@ interface MapViewProps extends ViewProps {
   onMapReady?: () => void;
 }
 
-export default function MapView({ ref, onMapReady, ...props }: MapViewProps): ReactElement {
+export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
   useImperativeHandle(ref, () => ({ animateToRegion }));
-  useEffect(() => onMapReady?.(), [onMapReady]);
+  const reportReady = useEffectEvent(() => props.onMapReady?.());
+  useEffect(() => reportReady(), []);
   return <View testID="native-map" {...props} />;
 }
 

@@ -130,3 +130,44 @@ describe('drawing', () => {
     });
   });
 });
+
+describe('workarounds for Android', () => {
+  const route = { id: 'route', points: [PICKUP_POINT, STOP_POINT], color: '#0B4A3A' };
+
+  it('remounts the later overlays when one is inserted before them', () => {
+    render(createMap({ pickup: PICKUP_POINT }));
+    const pickupMarker = screen.getByTestId('map-pickup');
+
+    screen.rerender(createMap({ pickup: PICKUP_POINT, routes: [route] }));
+
+    expect(screen.getByTestId('map-pickup') === pickupMarker).toBe(false);
+  });
+
+  it('keeps the zones mounted when the pin is dropped', () => {
+    render(createMap({ zones: [OSU_ZONE] }));
+    const polygon = screen.getByTestId('native-polygon');
+
+    screen.rerender(createMap({ zones: [OSU_ZONE], pin: STOP_POINT }));
+
+    expect(screen.getByTestId('native-polygon') === polygon).toBe(true);
+  });
+
+  it('remounts a restored map whose markers have changed', () => {
+    render(createMap({ markers: [] }));
+    const nativeMap = getNativeMap();
+    screen.rerender(createMap({ markers: [marker] }));
+
+    fireEvent(nativeMap, 'mapReady');
+
+    expect(getNativeMap() === nativeMap).toBe(false);
+  });
+
+  it('keeps a restored map whose props are unchanged', () => {
+    render(createMap({ markers: [marker] }));
+    const nativeMap = getNativeMap();
+
+    fireEvent(nativeMap, 'mapReady');
+
+    expect(getNativeMap() === nativeMap).toBe(true);
+  });
+});

@@ -7,36 +7,44 @@ import { useTheme } from '@/design-system';
 import type { MapViewProps } from '@/services/map';
 
 import { convertToPoint, convertToRegion } from './coordinates';
-import { GlyphMarker } from './GlyphMarker';
 import { createGoogleMapStyle } from './googleMapStyle';
-import {
-  BADGE_FRAME,
-  BadgeGlyph,
-  PICKUP_FRAME,
-  PickupGlyph,
-  PIN_FRAME,
-  PinGlyph,
-} from './markerGlyphs';
-import { RoutePolyline, ZonePolygon } from './overlays';
+import { MapOverlays } from './MapOverlays';
 
 const CAMERA_ANIMATION_MS = 350;
 
-/** Google Maps on Android and Apple Maps on iOS. Overlays draw without tiles too. */
-export function NativeMapView({
+/**
+ * Google Maps on Android and Apple Maps on iOS. Overlays draw without tiles too.
+ *
+ * When a covered screen returns, react-native-maps 1.27 on Android restores the camera and the
+ * overlays that it had when it was covered, and reports `onMapReady` again. If the props have changed
+ * since the previous `onMapReady`, that state may be stale, so the map is remounted.
+ */
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const { bounds, pickup, pin, markers, routes } = props;
+  const { colorScheme } = useTheme();
+  const [mapKey, setMapKey] = useState(0);
+  const readyContent = useRef<string | null>(null);
+
+  function remountIfStale(): void {
+    const content = JSON.stringify([bounds, pickup, pin, markers, routes, colorScheme]);
+    const isStale = readyContent.current !== null && readyContent.current !== content;
+    readyContent.current = isStale ? null : content;
+    if (isStale) setMapKey((key) => key + 1);
+  }
+
+  return <MapInstance key={mapKey} {...props} onReady={remountIfStale} />;
+}
+
+function MapInstance({
   bounds,
   accessibilityLabel,
   isInteractive = false,
   padding,
-  zones,
-  highlightedZoneId,
-  pin,
-  pickup,
-  markers,
-  routes,
   onPress,
-  onPinDragEnd,
+  onReady,
   testID,
-}: MapViewProps): ReactElement {
+  ...overlays
+}: MapViewProps & { onReady: () => void }): ReactElement {
   const theme = useTheme();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
@@ -74,7 +82,7 @@ export function NativeMapView({
         // Android applies a new padding to its map object, which is null until the map is ready.
         mapPadding={isReady ? padding : undefined}
         // Android's lite mode is a bitmap: cheap, but with whole zoom levels only, too coarse for a route.
-        liteMode={!isInteractive && routes === undefined}
+        liteMode={!isInteractive && overlays.routes === undefined}
         customMapStyle={mapStyle}
         userInterfaceStyle={theme.colorScheme}
         showsPointsOfInterests={isInteractive}
@@ -85,50 +93,14 @@ export function NativeMapView({
         showsIndoors={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => {
+          setIsReady(true);
+          onReady();
+        }}
         onPress={handlePress}
         onPoiClick={handlePress}
       >
-        {zones?.map((zone) => (
-          <ZonePolygon key={zone.id} zone={zone} isHighlighted={zone.id === highlightedZoneId} />
-        ))}
-        {routes?.map((route) => (
-          <RoutePolyline key={route.id} route={route} />
-        ))}
-        {pickup && (
-          <GlyphMarker
-            key={`pickup:${theme.colorScheme}`}
-            point={pickup}
-            frame={PICKUP_FRAME}
-            zIndex={2}
-            testID="map-pickup"
-          >
-            <PickupGlyph />
-          </GlyphMarker>
-        )}
-        {markers?.map((marker) => (
-          <GlyphMarker
-            key={`${marker.id}:${marker.label}:${marker.color}`}
-            point={marker.point}
-            frame={BADGE_FRAME}
-            zIndex={1}
-            testID="map-marker"
-          >
-            <BadgeGlyph marker={marker} />
-          </GlyphMarker>
-        ))}
-        {pin && (
-          <GlyphMarker
-            key={`pin:${theme.colorScheme}`}
-            point={pin}
-            frame={PIN_FRAME}
-            zIndex={3}
-            onDragEnd={onPinDragEnd}
-            testID="map-pin"
-          >
-            <PinGlyph />
-          </GlyphMarker>
-        )}
+        <MapOverlays {...overlays} />
       </MapView>
     </View>
   );
