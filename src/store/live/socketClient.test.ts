@@ -133,3 +133,13 @@ it('skips a message that is not JSON', () => {
 
   expect(onEvent).not.toHaveBeenCalled();
 });
+
+it('closes a socket whose handshake finishes after it was stopped', () => {
+  const { sockets, stop } = connect();
+  stop();
+  sockets[0].close.mockClear();
+
+  sockets[0].emitOpen();
+
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
+});

@@ -40,11 +40,13 @@ export function connectSocket(options: SocketOptions): () => void {
   function closeSocket(): void {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onopen = null;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    const closingSocket = socket;
     socket = null;
+    // Android ignores `close` during the handshake, and would keep the connection open.
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.onmessage = null;
+    closingSocket.onclose = null;
+    closingSocket.close();
   }
 
   function scheduleReconnect(): void {
