@@ -24,8 +24,8 @@ function mockPermission(current, afterRequest = current) {
   Location.requestForegroundPermissionsAsync.mockResolvedValue(afterRequest);
 }
 
-function mockPosition({ lat, lng }, delayMs = 0) {
-  const position = { coords: { latitude: lat, longitude: lng } };
+function mockPosition({ lat, lng, accuracy = 10 }, delayMs = 0) {
+  const position = { coords: { latitude: lat, longitude: lng, accuracy } };
   Location.getCurrentPositionAsync.mockImplementation(
     () => new Promise((resolve) => setTimeout(resolve, delayMs, position)),
   );
@@ -93,6 +93,18 @@ describe('the location button', () => {
     await pressButton('Use my current location');
 
     expect(screen.getByText('5.55600, -0.18200')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [10, false],
+    [2000, true],
+  ])('with an accuracy of %i m, marks the pin as approximate: %s', async (accuracy, expected) => {
+    mockPosition({ ...PICKUP_POINT, accuracy });
+    await renderPicker();
+
+    await pressButton('Use my current location');
+
+    expect(screen.queryByText(/^Approximate pin/) !== null).toBe(expected);
   });
 
   it('leaves a pin that was dropped while it waited', async () => {

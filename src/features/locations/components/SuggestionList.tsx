@@ -1,8 +1,8 @@
 import type { Point } from '@domain/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyView, Text } from '@/components/ui';
@@ -54,14 +54,17 @@ export function SuggestionList(props: SuggestionListProps): ReactElement {
   const { t } = useTranslation('locations');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The list mounts while the keyboard opens, and a KeyboardAvoidingView would miss its final height.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.lg;
   const hasResults = location !== null || recentAddresses.length + suggestions.places.length > 0;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: topOffset }]}>
+    <View style={[styles.container, { paddingTop: topOffset }]}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {!hasQuery && <SearchShortcuts {...shortcutProps} />}
         {location && (
@@ -108,7 +111,7 @@ export function SuggestionList(props: SuggestionListProps): ReactElement {
         )}
         {hasQuery && !location && <ListFooter places={places} />}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -6,7 +6,8 @@ import { useCallback, useState } from 'react';
 export type LocationFailure = 'denied' | 'blocked' | 'unavailable';
 
 export type LocationResult =
-  { point: Point; failure: null } | { point: null; failure: LocationFailure };
+  | { point: Point & { isApproximate: boolean }; failure: null }
+  | { point: null; failure: LocationFailure };
 
 export interface CurrentLocation {
   isLocating: boolean;
@@ -17,6 +18,9 @@ export interface CurrentLocation {
 export type LocationPurpose = 'camera' | 'pin';
 
 export const LOCATION_TIMEOUT_MS = 15_000;
+
+/** Cell towers, or a permission for the approximate location only, can be kilometres off. */
+const MAX_EXACT_ACCURACY_METERS = 100;
 
 const POSITION_OPTIONS: Record<LocationPurpose, Location.LocationOptions> = {
   // The vendor did not ask for this position, so Android must not prompt to turn location on.
@@ -55,7 +59,11 @@ export function useCurrentLocation(): CurrentLocation {
         const { granted, canAskAgain } = await getPermission(purpose);
         if (!granted) return { point: null, failure: canAskAgain ? 'denied' : 'blocked' };
         const { coords } = await getPositionWithTimeout(purpose);
-        return { point: { lat: coords.latitude, lng: coords.longitude }, failure: null };
+        const isApproximate = (coords.accuracy ?? 0) > MAX_EXACT_ACCURACY_METERS;
+        return {
+          point: { lat: coords.latitude, lng: coords.longitude, isApproximate },
+          failure: null,
+        };
       } catch {
         return { point: null, failure: 'unavailable' };
       } finally {

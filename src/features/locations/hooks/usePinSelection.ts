@@ -82,7 +82,7 @@ export function usePinSelection(options: PinSelectionOptions): PinSelectionState
     const { point, failure } = await getCurrentLocation('pin');
     // A pin that the vendor dropped while waiting wins over the position.
     if (changeCountRef.current !== changeCount) return;
-    if (point) showSelection(selectPoint(point));
+    if (point) showSelection(selectPoint(point, point.isApproximate));
     else setLocationFailure(failure);
   }
 
