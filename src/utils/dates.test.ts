@@ -52,3 +52,11 @@ describe('formatDate', () => {
     expect(formatDate('2026-12-31T10:00:00Z', NOW)).toBe('31 Dec 2026');
   });
 });
+
+it('formats a date without calling Intl', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+
+  formatDate(NOW, NOW);
+
+  expect(formatToParts).not.toHaveBeenCalled();
+});

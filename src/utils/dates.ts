@@ -10,8 +10,15 @@ export type Timestamp = string | number;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
+/**
+ * Accra has no daylight saving time, so one lookup serves every date. Each `tz` call goes through
+ * `Intl.DateTimeFormat`, which on Hermes calls into the platform and is too slow for list rows.
+ */
+const ACCRA_OFFSET_MINUTES = dayjs.utc().tz('Africa/Accra').utcOffset();
+
+/** The result's UTC fields hold the wall-clock time in Accra. */
 function convertToAccraTime(timestamp: Timestamp): Dayjs {
-  return dayjs.utc(timestamp).tz('Africa/Accra');
+  return dayjs.utc(timestamp).add(ACCRA_OFFSET_MINUTES, 'minute');
 }
 
 /** "11:20" */
