@@ -38,6 +38,21 @@ const PERMISSION_PLUGINS = [
   ['expo-secure-store', { faceIDPermission: false }],
 ];
 
+/**
+ * These fail prebuild without Firebase's configuration files. On iOS, Firebase comes from CocoaPods:
+ * its Swift package needs dynamic frameworks, which react-native-maps does not support.
+ *
+ * @type {NonNullable<import('expo/config').ExpoConfig['plugins']>}
+ */
+const FIREBASE_PLUGINS = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
 /** @returns {import('expo/config').ExpoConfig} */
 module.exports = function createAppConfig() {
   // Release is the default, so that a forgotten variable cannot skip the release checks.
@@ -90,13 +105,8 @@ module.exports = function createAppConfig() {
       ],
       ...PERMISSION_PLUGINS,
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
-      // Firebase is linked even without its configuration files, and needs dynamic frameworks.
-      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       [resolvePath('plugins/withAsyncStorageSize.js'), { megabytes: 100 }],
-      // These fail prebuild without the configuration files.
-      ...(isCrashReportingEnabled
-        ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
-        : []),
+      ...(isCrashReportingEnabled ? FIREBASE_PLUGINS : []),
       ...(isRelease ? [resolvePath('plugins/withReleaseChecks.js')] : []),
     ],
     extra: {

@@ -1,7 +1,15 @@
 // Runs `expo prebuild` in a temporary copy, and checks the native projects that it generates.
 import assert from 'node:assert/strict';
-import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { execFileSync, spawnSync, type SpawnSyncReturns } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
@@ -12,6 +20,7 @@ import { dependencies } from '../../package.json';
 import { RELEASE_ENVIRONMENT } from './releaseEnvironment';
 
 const PREBUILD_INPUTS = ['app.config.js', 'package.json', 'assets', 'plugins'];
+const CRASHLYTICS_PACKAGE = '@react-native-firebase/crashlytics';
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'soma-prebuild-'));
@@ -26,6 +35,15 @@ function runPrebuild(environment: Record<string, string> = {}): SpawnSyncReturns
 
 function readProjectFile(relativePath: string): string {
   return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+function listLinkedIosPackages(environment: Record<string, string> = {}): string[] {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'react-native-config', '--platform', 'ios', '--json'],
+    { env: { ...RELEASE_ENVIRONMENT, ...environment }, encoding: 'utf8' },
+  );
+  return Object.keys(JSON.parse(output).dependencies);
 }
 
 /** Gradle merges the libraries' manifests into the app's, which can remove their permissions. */
@@ -91,12 +109,50 @@ describe('a release prebuild', () => {
     assert.match(readProjectFile(MANIFEST_PATH), /android:allowBackup="false"/);
   });
 
+  it('allows no cleartext HTTP on Android', () => {
+    assert.doesNotMatch(readProjectFile(MANIFEST_PATH), /usesCleartextTraffic/);
+  });
+
+  it('leaves the Android back button to the app, without predictive back', () => {
+    assert.match(readProjectFile(MANIFEST_PATH), /enableOnBackInvokedCallback="false"/);
+  });
+
+  it('does not link Crashlytics on iOS', () => {
+    assert.ok(!listLinkedIosPackages().includes(CRASHLYTICS_PACKAGE));
+  });
+
   it('passes the Maps key to Android', () => {
     assert.match(readProjectFile(MANIFEST_PATH), /geo\.API_KEY" android:value="example-key"/);
   });
 
   it("raises AsyncStorage's size", () => {
     assert.match(readProjectFile('android/gradle.properties'), /AsyncStorage_db_size_in_MB=100/);
+  });
+});
+
+describe("a prebuild with Firebase's files", () => {
+  const environment = {
+    GOOGLE_SERVICES_JSON: path.join(projectDirectory, 'google-services.json'),
+    GOOGLE_SERVICE_INFO_PLIST: path.join(projectDirectory, 'GoogleService-Info.plist'),
+  };
+
+  before(() => {
+    writeFileSync(environment.GOOGLE_SERVICES_JSON, '{}');
+    writeFileSync(environment.GOOGLE_SERVICE_INFO_PLIST, '<plist version="1.0"><dict/></plist>');
+    const { status, stderr } = runPrebuild(environment);
+    assert.equal(status, 0, stderr);
+  });
+
+  it('links Crashlytics on iOS', () => {
+    assert.ok(listLinkedIosPackages(environment).includes(CRASHLYTICS_PACKAGE));
+  });
+
+  it('takes Firebase from CocoaPods', () => {
+    assert.match(readProjectFile('ios/Podfile'), /\$RNFirebaseDisableSPM = true/);
+  });
+
+  it('applies the Crashlytics plugin on Android', () => {
+    assert.match(readProjectFile('android/app/build.gradle'), /com\.google\.firebase\.crashlytics/);
   });
 });
 

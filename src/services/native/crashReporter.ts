@@ -1,4 +1,4 @@
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 
 import { config } from '@/config';
 
@@ -14,18 +14,25 @@ function redactError(thrown: unknown): Error {
   return redacted;
 }
 
-/** `getCrashlytics` throws in a build without Firebase's configuration files. */
+function loadCrashlytics(): typeof Crashlytics {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws where Firebase is not linked.
+  return require('@react-native-firebase/crashlytics') as typeof Crashlytics;
+}
+
+/** Does nothing in a build without Firebase's configuration files. */
 export const crashlyticsReporter: CrashReporter = {
   start() {
     if (!config.isCrashReportingEnabled) return;
     // Creating the instance installs Crashlytics' handler for uncaught errors.
-    getCrashlytics();
+    loadCrashlytics().getCrashlytics();
     const reportUncaughtError = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) =>
       reportUncaughtError(redactError(error), isFatal),
     );
   },
   reportCrash(error) {
-    if (config.isCrashReportingEnabled) recordError(getCrashlytics(), redactError(error));
+    if (!config.isCrashReportingEnabled) return;
+    const { getCrashlytics, recordError } = loadCrashlytics();
+    recordError(getCrashlytics(), redactError(error));
   },
 };
