@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing, type Tone } from '@/design-system';
 
@@ -28,7 +28,12 @@ export function EmptyView({
   style,
 }: EmptyViewProps): ReactElement {
   return (
-    <View style={[styles.container, style]}>
+    // With large text on a small phone, the action would otherwise be out of reach.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, style]}
+    >
       {icon ? <IconTile icon={icon} tone={tone} size={72} /> : <RouteIllustration />}
       <View style={styles.text}>
         <Text role="heading" variant="subtitle" align="center">
@@ -41,7 +46,7 @@ export function EmptyView({
         ) : null}
       </View>
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -4,10 +4,19 @@ import { Animated, Keyboard, Modal, Pressable, ScrollView, View } from 'react-na
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, sizes, spacing } from '@/design-system';
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '@/design-system';
 
+import { FontScaleLimitContext } from './fontScaleLimit';
 import { useModalPresentation } from './modalPresentation';
 import { Text } from './Text';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 import { useSheetMotion } from './useSheetMotion';
 
 interface ModalSheetProps {
@@ -17,8 +26,6 @@ interface ModalSheetProps {
   title?: string;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  /** False when the content is a virtualized list, which scrolls itself. */
-  scrollable?: boolean;
   children?: ReactNode;
 }
 
@@ -39,22 +46,20 @@ export function ModalSheet(props: ModalSheetProps): ReactElement {
       visible={isPresented}
       onRequestClose={props.onClose}
     >
-      <SheetContent {...props} />
+      {/* A sheet that an action bar renders must not inherit the bar's limit. */}
+      <FontScaleLimitContext value={MAX_FONT_SCALE}>
+        <SheetContent {...props} />
+      </FontScaleLimitContext>
     </Modal>
   );
 }
 
-function SheetContent({
-  onClose,
-  title,
-  footer,
-  scrollable = true,
-  children,
-}: ModalSheetProps): ReactElement {
+function SheetContent({ onClose, title, footer, children }: ModalSheetProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSheetMotion(onClose);
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
 
   return (
     <KeyboardAvoidingView
@@ -83,19 +88,22 @@ function SheetContent({
             </Text>
           ) : null}
         </View>
-        {scrollable ? (
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}
-          >
+
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+        >
+          <View ref={contentRef} collapsable={false} style={styles.content}>
             {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.body, styles.content]}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </ScrollView>
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{footer}</FontScaleLimitContext>
+          </View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   fontFamilies,
   MAX_COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
   resolveColor,
   textStyles,
   useTheme,
@@ -12,6 +11,8 @@ import {
   type FontWeight,
   type TextVariant,
 } from '@/design-system';
+
+import { FontScaleLimitContext } from './fontScaleLimit';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -35,10 +36,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const fontScaleLimit = use(FontScaleLimitContext);
   return (
     <NativeText
       maxFontSizeMultiplier={
-        HEADING_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+        HEADING_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : fontScaleLimit
       }
       style={[
         textStyles[variant],

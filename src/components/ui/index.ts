@@ -11,6 +11,7 @@ export { EmptyView } from './EmptyView';
 export { ErrorView } from './ErrorView';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
+export { FontScaleLimitContext } from './fontScaleLimit';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -2,9 +2,10 @@ import { renderComponent } from '@test/renderComponent';
 import { advanceTime } from '@test/timers';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { ActionSheet, ConfirmSheet } from '.';
+import { ActionSheet, ConfirmSheet, FontScaleLimitContext, ModalSheet, Text } from '.';
 
 function MenuWithConfirmation() {
   const [openSheet, setOpenSheet] = useState<string | null>('menu');
@@ -58,4 +59,56 @@ it('presents a second sheet only after the first has been dismissed on iOS', asy
   expect(screen.queryAllByText('Delete this draft?')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   await advanceTime(500);
   expect(screen.getByText('Delete this draft?')).toBeOnTheScreen();
+});
+
+describe('a sheet that is requested while another is open', () => {
+  function TwoSheets() {
+    const [isFirstOpen, setIsFirstOpen] = useState(true);
+    return (
+      <>
+        <ModalSheet visible={isFirstOpen} title="First" onClose={() => setIsFirstOpen(false)} />
+        <ModalSheet visible title="Second" onClose={jest.fn()} />
+      </>
+    );
+  }
+
+  it('waits', async () => {
+    await renderComponent(<TwoSheets />);
+
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Second')).toBeNull();
+  });
+
+  it('opens when the other closes', async () => {
+    await renderComponent(<TwoSheets />);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+
+    expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+});
+
+it("lets a sheet's text scale fully when a bar renders the sheet", async () => {
+  await renderComponent(
+    <FontScaleLimitContext value={1.3}>
+      <ModalSheet visible onClose={jest.fn()}>
+        <Text>Details</Text>
+      </ModalSheet>
+    </FontScaleLimitContext>,
+  );
+
+  expect(await screen.findByText('Details')).toHaveProp('maxFontSizeMultiplier', 2);
+});
+
+it('scrolls to the focused input once the keyboard is open', async () => {
+  const input = { measureLayout: (_ancestor, onSuccess) => onSuccess(0, 300) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+  await renderComponent(<ModalSheet visible title="Row" onClose={jest.fn()} />);
+  await screen.findByText('Row');
+  const [, handleKeyboardShown] = KeyboardEvents.addListener.mock.lastCall;
+
+  handleKeyboardShown();
+
+  expect(screen.UNSAFE_getByType(ScrollView).instance.scrollTo).toHaveBeenCalledWith({ y: 260 });
 });
