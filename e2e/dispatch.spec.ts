@@ -175,7 +175,7 @@ test('a draft that only the server has opens in the editor', async ({
   await expect(page.getByTestId('stop-row')).toHaveCount(2);
 });
 
-test('a delivered stop shows its proof photo full screen', async ({
+test('a delivered stop shows its proof photo full screen, where a double tap zooms', async ({
   page,
   createVendor,
   openApp,
@@ -190,8 +190,9 @@ test('a delivered stop shows its proof photo full screen', async ({
 
   await getStopRow(page, 1).click();
   await pressButton(page, 'Proof of delivery photo');
-  await pressButton(page, 'Zoom in');
+  const viewer = page.getByTestId('photo-viewer');
+  await viewer.dblclick({ delay: 30 });
 
-  await expect(page.getByTestId('photo-viewer').getByRole('img')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+  const getPhotoWidth = async () => (await viewer.getByRole('img').boundingBox())?.width;
+  await expect.poll(getPhotoWidth).toBeGreaterThan(2 * (page.viewportSize()?.width ?? 0));
 });

@@ -2,14 +2,18 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef } from 'react';
 
 import {
+  api,
   toApiError,
   useGetBatchQuery,
   useGetStopQuery,
   useListStopsQuery,
   type Batch,
+  type Stop,
   type StopDetail,
   type StopList,
 } from '@/store/api';
+import { useAppSelector } from '@/store/hooks';
+import type { RootState } from '@/store/types';
 
 export interface Resource<Data> {
   /** Also set while `error` is, when an earlier response is saved. */
@@ -21,12 +25,15 @@ export interface Resource<Data> {
   refetch: () => PromiseLike<unknown>;
 }
 
+function isNotFound(error: unknown): boolean {
+  return toApiError(error).code === 'not_found';
+}
+
 function toResource<Data>(
   query: Omit<Resource<Data>, 'data' | 'error'> & { currentData?: Data; error?: unknown },
 ): Resource<Data> {
   const { currentData, error, isFetching, fulfilledTimeStamp, refetch } = query;
-  const isDeleted = toApiError(error).code === 'not_found';
-  const data = isDeleted ? undefined : currentData;
+  const data = isNotFound(error) ? undefined : currentData;
   return { data, error, isFetching, fulfilledTimeStamp, refetch };
 }
 
@@ -67,9 +74,34 @@ export function useBatchStops(batchId: string, batch: Resource<Batch>): Resource
   return stops;
 }
 
+function selectListedStop(state: RootState, stopId: string): Stop | undefined {
+  return api.util
+    .selectCachedArgsForQuery(state, 'listStops')
+    .map((arg) => api.endpoints.listStops.select(arg)(state).data)
+    .map((stopList) => stopList?.items.find(({ id }) => id === stopId))
+    .find(Boolean);
+}
+
+/** A listed stop lacks only the earlier part of its history. */
+function toStopDetail(stop: Stop, batch: Batch): StopDetail {
+  return {
+    ...stop,
+    batchReference: batch.reference,
+    batchStatus: batch.status,
+    batchVersion: batch.version,
+    statusHistory: [{ status: stop.status, changedAt: stop.statusUpdatedAt }],
+  };
+}
+
+/** Until its own response arrives, and offline, the stop is taken from its batch's stop list. */
 export function useStop(stopId: string): { stop: Resource<StopDetail>; batch: Resource<Batch> } {
   const stop = toResource(useGetStopQuery({ id: stopId }));
-  const batch = useBatch(stop.data?.batchId);
+  const usesStopList = !stop.data && !isNotFound(stop.error);
+  const listedStop = useAppSelector((state) =>
+    usesStopList ? selectListedStop(state, stopId) : undefined,
+  );
+  const batch = useBatch((stop.data ?? listedStop)?.batchId);
   useRefetchOnVersionGap(stop, batch);
-  return { stop, batch };
+  const data = listedStop && batch.data ? toStopDetail(listedStop, batch.data) : stop.data;
+  return { stop: { ...stop, data }, batch };
 }

@@ -1,4 +1,5 @@
 import { mockBatch } from '@test/apiMock';
+import { setIsOnline } from '@test/appContext';
 import { buildBatch, buildStop } from '@test/fixtures';
 import { emitEvents } from '@test/liveEvents';
 import { pressButton } from '@test/pressButton';
@@ -59,6 +60,16 @@ it('adds a live change to the top of the history', async () => {
   );
 
   expect(screen.getAllByTestId('stop-history-entry')[0]).toHaveTextContent(/In transit/);
+});
+
+it('opens offline from its batch without having been opened before', async () => {
+  mockBatch(buildAssignedBatch(), [buildStop()]);
+  await renderApp({ url: '/batches/batch-1' });
+  await setIsOnline(false);
+
+  await pressButton(/Kofi Boateng/);
+
+  expect(screen.getByRole('button', { name: 'Call Kofi Boateng' })).toBeOnTheScreen();
 });
 
 describe('the proof photo', () => {

@@ -22,7 +22,7 @@ export function BatchBanner(props: BatchBannerProps): ReactElement {
   const stops = t('batches:stopCount', createCountOptions(batch.stopCount));
 
   return (
-    <Card variant="tinted" style={styles.card}>
+    <Card variant="tinted" padded={false} style={styles.card}>
       {isJustSubmitted ? (
         <Icon name="checkmark-circle" size={22} color="success" />
       ) : (
@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 56,
     marginHorizontal: sizes.screenPadding,
+    paddingHorizontal: 14,
     paddingVertical: 6,
   },
   labels: { flex: 1 },
