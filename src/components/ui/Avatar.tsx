@@ -24,7 +24,10 @@ export function Avatar({
   source,
   statusTone,
 }: AvatarProps): ReactElement {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  // The warning tone's text colour is brown, which is hard to tell from green at this size.
+  const dotColor =
+    statusTone === 'warning' ? colors.accent : statusTone && tones[statusTone].foreground;
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.circle, styles[variant], { width: size, height: size }]}>
@@ -37,9 +40,7 @@ export function Avatar({
         {getInitials(name)}
       </Text>
       {source && <Image source={source} contentFit="cover" style={styles.photo} />}
-      {statusTone && (
-        <View style={[styles.dot, { backgroundColor: tones[statusTone].foreground }]} />
-      )}
+      {dotColor && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
     </View>
   );
 }
