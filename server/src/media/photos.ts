@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { AppError, createValidationError } from '../errors.ts';
 import { addDays } from '../time/clock.ts';
@@ -6,12 +7,16 @@ import { markPhotosUnused, type MediaContext } from './unused-photos.ts';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 const MAX_STORED_EDGE_PIXELS = 1600;
-const JPEG_QUALITY = 78;
+/** Optimized coding holds the whole image in memory, for a file that is only slightly smaller. */
+const JPEG_OPTIONS = { quality: 78, optimiseCoding: false };
 const UNUSED_UPLOAD_LIFETIME_DAYS = 1;
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 
 // No upload is decoded twice, so libvips' cache would only hold memory.
 sharp.cache(false);
+
+/** Leaves half of Node's thread pool to compression, files and password hashes. */
+const limitEncoding = pLimit(2);
 
 function rejectPhoto(code: 'invalid_image' | 'too_many_pixels'): never {
   throw createValidationError([{ path: 'photo', code }]);
@@ -27,7 +32,7 @@ export function encodePhoto(image: Buffer): Promise<Buffer> {
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
 
@@ -44,7 +49,7 @@ export async function storePhoto(
   const header = await readImageHeader(upload).catch(() => rejectPhoto('invalid_image'));
   if (!UPLOAD_FORMATS.includes(header.format)) rejectPhoto('invalid_image');
   if (header.width * header.height > MAX_PIXEL_COUNT) rejectPhoto('too_many_pixels');
-  const photo = await encodePhoto(upload).catch(() => rejectPhoto('invalid_image'));
+  const photo = await limitEncoding(encodePhoto, upload).catch(() => rejectPhoto('invalid_image'));
 
   const key = createPhotoKey();
   await markPhotosUnused(pool, [key], addDays(clock.now(), UNUSED_UPLOAD_LIFETIME_DAYS));
