@@ -2,14 +2,8 @@ import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { FontScaleLimitContext, Text } from '@/components/ui';
-import {
-  createThemedStyles,
-  MAX_COMPACT_FONT_SCALE,
-  shadows,
-  sizes,
-  spacing,
-} from '@/design-system';
+import { CompactFontScale, Text } from '@/components/ui';
+import { createThemedStyles, shadows, sizes, spacing } from '@/design-system';
 
 import { ScreenContext } from './screenContext';
 
@@ -37,14 +31,14 @@ export function ActionBar({ children, hint }: ActionBarProps): ReactElement {
         style={styles.content}
         onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
       >
-        <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+        <CompactFontScale>
           {hint ? (
             <Text variant="caption" color="textSecondary" align="center">
               {hint}
             </Text>
           ) : null}
           {children}
-        </FontScaleLimitContext>
+        </CompactFontScale>
       </View>
     </KeyboardStickyView>
   );

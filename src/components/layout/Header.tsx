@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text } from '@/components/ui';
+import { CompactFontScale, IconButton, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import { useGoBack } from '@/hooks/useGoBack';
 
@@ -39,7 +39,11 @@ export function Header({ title, variant = 'stack', onBack, trailing }: HeaderPro
       >
         {title}
       </Text>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={styles.trailing}>
+          <CompactFontScale>{trailing}</CompactFontScale>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
-import { createThemedStyles, sizes, spacing } from '@/design-system';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function OfflineBanner(): ReactElement | null {
@@ -15,7 +15,12 @@ export function OfflineBanner(): ReactElement | null {
   return (
     <View accessible aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color="onInverse" />
-      <Text variant="captionStrong" color="onInverse" style={styles.message}>
+      <Text
+        variant="captionStrong"
+        color="onInverse"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {t('offlineBanner')}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { Text, Touchable } from '@/components/ui';
+import { CompactFontScale, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '@/design-system';
 import { useToast } from '@/hooks/useToast';
 import { CurrentToastContext } from '@/providers/ToastProvider';
@@ -26,22 +26,24 @@ export function ToastOutlet({ bottomInset, offset }: ToastOutletProps): ReactEle
       style={[styles.container, { bottom: bottomInset + offset + spacing.md }]}
     >
       <View role="status" style={styles.toast}>
-        <Text color="onInverse" weight="medium" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="bodyStrong" color="primaryOnInverse">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        <CompactFontScale>
+          <Text color="onInverse" weight="medium" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            >
+              <Text variant="bodyStrong" color="primaryOnInverse">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </CompactFontScale>
       </View>
     </KeyboardStickyView>
   );

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import {
   createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
   radii,
   resolveColor,
   shadows,
@@ -54,6 +55,8 @@ export function Button({
   const theme = useTheme();
   const styles = useStyles();
   const appearsDisabled = Boolean(disabled) && !loading;
+  // A small button shares its row with text, which needs the width more.
+  const isCompact = size === 'small' && variant !== 'link';
   const color = appearsDisabled ? 'textDisabled' : LABEL_COLORS[variant];
 
   return (
@@ -77,6 +80,7 @@ export function Button({
         variant={size === 'large' ? 'subtitle' : 'bodyStrong'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

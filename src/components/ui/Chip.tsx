@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '@/design-system';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/design-system';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,7 +28,12 @@ export function Chip({
     <Touchable aria-selected={selected} style={styles.touchTarget} onPress={onPress}>
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text weight="medium" color={color} numberOfLines={1}>
+        <Text
+          weight="medium"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

@@ -1,19 +1,12 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  createThemedStyles,
-  MAX_COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-} from '@/design-system';
+import { createThemedStyles, MAX_FONT_SCALE, radii, sizes, spacing } from '@/design-system';
 
-import { FontScaleLimitContext } from './fontScaleLimit';
+import { CompactFontScale, FontScaleLimitContext } from './CompactFontScale';
 import { useModalPresentation } from './modalPresentation';
 import { Text } from './Text';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
@@ -32,8 +25,7 @@ interface ModalSheetProps {
 export function ModalSheet(props: ModalSheetProps): ReactElement {
   const isPresented = useModalPresentation(props.visible);
 
-  // Runs before the content mounts, so an input with `autoFocus` in the sheet keeps its focus.
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (props.visible) Keyboard.dismiss();
   }, [props.visible]);
 
@@ -101,7 +93,7 @@ function SheetContent({ onClose, title, footer, children }: ModalSheetProps): Re
         </ScrollView>
         {footer ? (
           <View style={styles.footer}>
-            <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{footer}</FontScaleLimitContext>
+            <CompactFontScale>{footer}</CompactFontScale>
           </View>
         ) : null}
       </Animated.View>

@@ -46,6 +46,9 @@ export function Stepper({ steps }: { steps: readonly Step[] }): ReactElement {
             <Text
               variant="captionStrong"
               color={state === 'upcoming' ? 'textSecondary' : 'textPrimary'}
+              // A word that is wider than its column shrinks instead of breaking.
+              numberOfLines={label.split(' ').length}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {label}

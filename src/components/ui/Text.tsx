@@ -12,7 +12,7 @@ import {
   type TextVariant,
 } from '@/design-system';
 
-import { FontScaleLimitContext } from './fontScaleLimit';
+import { FontScaleLimitContext } from './CompactFontScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -33,6 +33,7 @@ export function Text({
   align,
   tabular = false,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
@@ -40,7 +41,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        HEADING_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : fontScaleLimit
+        maxFontSizeMultiplier ??
+        (HEADING_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : fontScaleLimit)
       }
       style={[
         textStyles[variant],

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { ActionSheet, ConfirmSheet, FontScaleLimitContext, ModalSheet, Text } from '.';
+import { ActionSheet, CompactFontScale, ConfirmSheet, ModalSheet, Text } from '.';
 
 function MenuWithConfirmation() {
   const [openSheet, setOpenSheet] = useState<string | null>('menu');
@@ -91,11 +91,11 @@ describe('a sheet that is requested while another is open', () => {
 
 it("lets a sheet's text scale fully when a bar renders the sheet", async () => {
   await renderComponent(
-    <FontScaleLimitContext value={1.3}>
+    <CompactFontScale>
       <ModalSheet visible onClose={jest.fn()}>
         <Text>Details</Text>
       </ModalSheet>
-    </FontScaleLimitContext>,
+    </CompactFontScale>,
   );
 
   expect(await screen.findByText('Details')).toHaveProp('maxFontSizeMultiplier', 2);

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { formatAmount } from '@/utils/format';
+
+/** At the normal text size. */
+const MIN_LABEL_WIDTH = 96;
 
 interface PricedLabelsProps {
   title: string;
@@ -24,10 +27,12 @@ export function PricedLabels({
   children,
 }: PricedLabelsProps): ReactElement {
   const { t } = useTranslation('editor');
+  const { fontScale } = useWindowDimensions();
+  const leadingTextStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * fontScale };
   return (
     <View style={styles.labels}>
       <View style={styles.line}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.leadingText}>
+        <Text variant="bodyStrong" numberOfLines={1} style={leadingTextStyle}>
           {title}
         </Text>
         <Text variant="bodyStrong" tabular>
@@ -35,7 +40,7 @@ export function PricedLabels({
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.leadingText}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={leadingTextStyle}>
           {subtitle}
         </Text>
         <Text variant="caption" color="textSecondary" tabular>
@@ -51,5 +56,4 @@ const styles = StyleSheet.create({
   labels: { flex: 1, gap: spacing.xxs },
   // With large text the amount wraps below the name instead of squeezing it out.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  leadingText: { flexGrow: 1, flexBasis: 96 },
 });

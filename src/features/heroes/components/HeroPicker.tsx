@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { EmptyView, ErrorView, Notice } from '@/components/ui';
+import { CompactFontScale, EmptyView, ErrorView, Notice } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -32,6 +33,7 @@ export function HeroPicker(props: HeroPickerProps): ReactElement {
   const { t } = useTranslation('heroes');
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const [selection, setSelection] = useState<{ hero: Hero; isSheetOpen: boolean } | null>(null);
   const { cityId } = batch;
@@ -88,15 +90,22 @@ export function HeroPicker(props: HeroPickerProps): ReactElement {
 
   return (
     <>
-      <BatchBanner
-        batch={batch}
-        zoneCount={area.stopCountByZoneId.size}
-        isJustSubmitted={isJustSubmitted}
-        onLater={onFinish}
-      />
+      {/* On a small phone the search results need the banner's room. */}
+      {!isKeyboardVisible && (
+        <CompactFontScale>
+          <BatchBanner
+            batch={batch}
+            zoneCount={area.stopCountByZoneId.size}
+            isJustSubmitted={isJustSubmitted}
+            onLater={onFinish}
+          />
+        </CompactFontScale>
+      )}
       <HeroFilters filter={filter} area={area} onChange={setFilter} />
       {heroes && !isOnline && (
-        <Notice tone="neutral" message={t('offlineHint')} style={styles.notice} />
+        <CompactFontScale>
+          <Notice tone="neutral" message={t('offlineHint')} style={styles.notice} />
+        </CompactFontScale>
       )}
       {renderList()}
       {selectedHero && (

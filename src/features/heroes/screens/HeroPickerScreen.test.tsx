@@ -6,6 +6,7 @@ import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { buildAssignedBatch, buildHero } from '@test/trackingFixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const url = '/batches/batch-1/heroes?submitted=1';
 const ASSIGN_URL = '/batches/batch-1/assign';
@@ -64,6 +65,15 @@ describe('the list', () => {
     fireEvent.changeText(screen.getByPlaceholderText('Name, code or phone'), query);
 
     expect(getListedCodes()).toEqual(['H-205']);
+  });
+
+  it('gives the banner’s room to the list while the keyboard is open', async () => {
+    await renderPicker();
+    useKeyboardState.mockReturnValueOnce(true);
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'esi');
+
+    expect(screen.queryByRole('button', { name: 'Later' })).toBeNull();
   });
 
   it('hides busy heroes under "Available only"', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactFontScale } from '@/components/ui';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '@/design-system';
 
 /** The sheet at the bottom of the picker. */
@@ -9,10 +10,12 @@ export function PanelFrame({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, style]}
-      {...viewProps}
-    />
+    <CompactFontScale>
+      <View
+        style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, style]}
+        {...viewProps}
+      />
+    </CompactFontScale>
   );
 }
 

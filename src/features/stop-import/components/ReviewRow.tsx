@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { createThemedStyles, sizes, spacing, type Tone } from '@/design-system';
@@ -26,6 +26,9 @@ const STATUS_ICONS: Record<RowAction | 'ready', { name: IconName; tone: Tone }> 
   ready: { name: 'checkmark-circle', tone: 'success' },
 };
 
+/** At the normal text size. */
+const MIN_LABEL_WIDTH = 96;
+
 interface ReviewRowProps {
   reviewedRow: ReviewedRow;
   onOpen: (rowId: string, action: RowAction) => void;
@@ -34,12 +37,14 @@ interface ReviewRowProps {
 function ReadyDetails({ reviewedRow: { row, price } }: { reviewedRow: ReviewedRow }): ReactElement {
   const { t } = useTranslation('stopImport');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const labelStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * fontScale };
   const pin = getPin(row);
   const extras = [row.itemDescription, row.instructions].filter(Boolean).join(' · ');
   return (
     <>
       <View style={styles.line}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+        <Text variant="bodyStrong" numberOfLines={1} style={labelStyle}>
           {row.recipientName}
         </Text>
         <Text variant="bodyStrong" tabular>
@@ -47,7 +52,7 @@ function ReadyDetails({ reviewedRow: { row, price } }: { reviewedRow: ReviewedRo
         </Text>
       </View>
       <View style={styles.line}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={labelStyle}>
           {formatContact(row)}
         </Text>
         <Text
@@ -88,7 +93,7 @@ function ProblemDetails({
         {formatContact(row) || row.sourceText}
       </Text>
       {problems.map((problem) => (
-        <Text key={problem} variant="captionStrong" color={tone} numberOfLines={2}>
+        <Text key={problem} variant="captionStrong" color={tone}>
           {describeProblem(t, reviewedRow, problem)}
         </Text>
       ))}
@@ -147,7 +152,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   details: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
+  // With large text the amount wraps below the label instead of squeezing it out.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   action: { marginTop: spacing.md },
 }));
