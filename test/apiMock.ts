@@ -6,6 +6,7 @@ import type { Batch, Stop, Vendor } from '@/store/api';
 import { buildStopDetail, CITY, TARIFF, ZONES } from './fixtures';
 import { getIsConnected } from './mocks/netInfo';
 import { buildDashboard } from './reportFixtures';
+import { flushRequests } from './timers';
 
 const defaultResponses = new MockAdapter(axios, { onNoMatch: 'throwException' });
 
@@ -38,6 +39,26 @@ export function getRequestBodies(method: 'post' | 'put', url: string): unknown[]
   return apiMock.history[method]
     .filter((request) => request.url === url)
     .map((request) => JSON.parse(request.data));
+}
+
+/** Returns the GET requests for `url`, oldest first. */
+export function listGetRequests(url: string): AxiosRequestConfig[] {
+  return apiMock.history.get.filter((request) => request.url === url);
+}
+
+export function countGetRequests(url: string): number {
+  return listGetRequests(url).length;
+}
+
+/** Holds the responses to `GET url`, and returns a function that releases them with `body`. */
+export function holdResponse(url: string, body: object): () => Promise<void> {
+  let release = (): void => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  apiMock.onGet(url).reply(() => released.then(() => [200, body]));
+  return async () => {
+    release();
+    await flushRequests();
+  };
 }
 
 /** Answers the requests for one batch, its stop list and each of its stops. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import {
@@ -79,12 +79,6 @@ export async function renderEditor(
   });
   await flushRequests();
   return { ...view, draftId, batchId, getDraft: () => selectDraft(view.store.getState(), draftId) };
-}
-
-/** Waits for the button, since a sheet can take a moment to open. */
-export async function tapButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushRequests();
 }
 
 export function getRecipientNames(draft: Draft | undefined): string[] | undefined {

@@ -32,8 +32,3 @@ export function tapMapAt(point: Point): void {
   const nativeMap = within(screen.getByTestId('picker-map')).getByTestId('native-map');
   fireEvent.press(nativeMap, createMapEvent(point));
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushRequests();
-}

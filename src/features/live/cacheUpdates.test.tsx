@@ -1,6 +1,12 @@
-import { apiMock, mockBatch, respondWithProblem } from '@test/apiMock';
+import {
+  apiMock,
+  countGetRequests,
+  holdResponse,
+  mockBatch,
+  respondWithProblem,
+} from '@test/apiMock';
 import { buildBatch, buildStop, buildVendor } from '@test/fixtures';
-import { countGetRequests, emitEvents, holdResponse } from '@test/liveEvents';
+import { emitEvents } from '@test/liveEvents';
 import { renderApp } from '@test/renderApp';
 import { buildDashboard } from '@test/reportFixtures';
 import { advanceTime, flushRequests } from '@test/timers';

@@ -1,9 +1,9 @@
 import { SOCKET_CLOSE_CODES } from '@domain/realtime';
-import { apiMock, getRequestBodies, mockBatch } from '@test/apiMock';
+import { apiMock, countGetRequests, getRequestBodies, mockBatch } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildBatch, buildStop } from '@test/fixtures';
-import { countGetRequests, emitEvents } from '@test/liveEvents';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
+import { emitEvents } from '@test/liveEvents';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, flushRequests } from '@test/timers';
 import { buildAssignedBatch, buildBatchEvent, buildStopEvent } from '@test/trackingFixtures';

@@ -1,6 +1,6 @@
 import { apiMock, getRequestBodies, respondWithProblem } from '@test/apiMock';
 import { buildVendor } from '@test/fixtures';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { fireEvent, screen } from '@testing-library/react-native';

@@ -1,7 +1,12 @@
-import { apiMock, mockBatch, respondWithProblem, withholdResponse } from '@test/apiMock';
+import {
+  apiMock,
+  countGetRequests,
+  mockBatch,
+  respondWithProblem,
+  withholdResponse,
+} from '@test/apiMock';
 import { buildBatch, buildStop, buildVendor, TIMESTAMP } from '@test/fixtures';
-import { countGetRequests } from '@test/liveEvents';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { buildAssignedBatch } from '@test/trackingFixtures';

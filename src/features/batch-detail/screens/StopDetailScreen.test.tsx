@@ -1,8 +1,8 @@
 import { mockBatch } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildBatch, buildStop } from '@test/fixtures';
+import { pressButton } from '@test/interactions';
 import { emitEvents } from '@test/liveEvents';
-import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 import { buildAssignedBatch, buildBatchEvent, buildStopEvent } from '@test/trackingFixtures';
 import { fireEvent, screen } from '@testing-library/react-native';

@@ -1,8 +1,9 @@
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { draftActions, selectListedDrafts } from '@/store/slices/drafts';
-import { getRecipientNames, renderEditor, tapButton } from '@test/batchEditor';
+import { getRecipientNames, renderEditor } from '@test/batchEditor';
 import { buildStopFields } from '@test/draftFixtures';
 import { PICKUP_POINT } from '@test/fixtures';
 import { flushRequests } from '@test/timers';
@@ -22,7 +23,7 @@ describe('Best order', () => {
   it('reorders the stops and shows the distance saved', async () => {
     const { getDraft } = await renderEditor({ stops: buildStopsAtSteps(3, 1, 2) });
 
-    await tapButton('Best order');
+    await pressButton('Best order');
 
     expect(await screen.findByText('Route is 4.3 km shorter. Prices stay the same.')).toBeVisible();
     expect(getRecipientNames(getDraft())).toEqual(['Step 1', 'Step 2', 'Step 3']);
@@ -30,9 +31,9 @@ describe('Best order', () => {
 
   it('restores the previous order on Undo', async () => {
     const { getDraft } = await renderEditor({ stops: buildStopsAtSteps(3, 1, 2) });
-    await tapButton('Best order');
+    await pressButton('Best order');
 
-    await tapButton('Undo');
+    await pressButton('Undo');
 
     expect(getRecipientNames(getDraft())).toEqual(['Step 3', 'Step 1', 'Step 2']);
   });
@@ -40,7 +41,7 @@ describe('Best order', () => {
   it('says so when no order is shorter', async () => {
     await renderEditor({ stops: buildStopsAtSteps(1, 2) });
 
-    await tapButton('Best order');
+    await pressButton('Best order');
 
     expect(await screen.findByText(/already the shortest order/)).toBeOnTheScreen();
   });
@@ -59,8 +60,8 @@ describe('Best order', () => {
 describe('Split by area', () => {
   async function openSplit(stops) {
     const view = await renderEditor({ stops });
-    await tapButton('More options');
-    await tapButton(/Split by area/);
+    await pressButton('More options');
+    await pressButton(/Split by area/);
     return view;
   }
 
@@ -74,7 +75,7 @@ describe('Split by area', () => {
   it('keeps the nearest group and moves the other to a new draft', async () => {
     const { store } = await openSplit(buildStopsAtSteps(1, 10, 2, 11));
 
-    await tapButton('Split into 2 drafts');
+    await pressButton('Split into 2 drafts');
 
     expect(selectListedDrafts(store.getState()).map(getRecipientNames)).toEqual([
       ['Step 10', 'Step 11'],
@@ -85,7 +86,7 @@ describe('Split by area', () => {
   it('offers no more drafts than there are stops', async () => {
     await openSplit(buildStopsAtSteps(1, 5, 9));
 
-    await tapButton('More drafts');
+    await pressButton('More drafts');
 
     expect(screen.getAllByTestId('split-group')).toHaveLength(3);
     expect(screen.getByRole('button', { name: 'More drafts' })).toBeDisabled();
@@ -102,7 +103,7 @@ describe('Split by area', () => {
   it('is disabled with one stop', async () => {
     await renderEditor({ stops: buildStopsAtSteps(1) });
 
-    await tapButton('More options');
+    await pressButton('More options');
 
     expect(await screen.findByRole('button', { name: /Split by area/ })).toBeDisabled();
   });
@@ -111,8 +112,8 @@ describe('Split by area', () => {
 describe('Move stops', () => {
   async function selectStops(...names) {
     const view = await renderEditor({ stops: buildStopsAtSteps(1, 2, 3) });
-    await tapButton('More options');
-    await tapButton(/Move stops to a new draft/);
+    await pressButton('More options');
+    await pressButton(/Move stops to a new draft/);
     for (const name of names) fireEvent.press(screen.getByRole('checkbox', { name }));
     return view;
   }
@@ -120,7 +121,7 @@ describe('Move stops', () => {
   it('moves the selected stops to a new draft, in their order', async () => {
     const { store } = await selectStops(/Step 3/, /Step 1/);
 
-    await tapButton('Move 2 stops to a new draft');
+    await pressButton('Move 2 stops to a new draft');
 
     expect(selectListedDrafts(store.getState()).map(getRecipientNames)).toEqual([
       ['Step 1', 'Step 3'],
@@ -130,9 +131,9 @@ describe('Move stops', () => {
 
   it('offers to open the new draft', async () => {
     await selectStops(/Step 3/);
-    await tapButton('Move 1 stop to a new draft');
+    await pressButton('Move 1 stop to a new draft');
 
-    await tapButton('Open');
+    await pressButton('Open');
 
     expect(screen.getByTestId('stop-row')).toHaveTextContent(/Step 3/);
   });

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
@@ -11,7 +12,6 @@ import {
   getRecipientNames,
   renderEditor,
   SUBMIT_URL,
-  tapButton,
 } from '@test/batchEditor';
 import { buildStopFields, HALF_TYPED_STOP } from '@test/draftFixtures';
 import { buildBatch, OUTSIDE_POINT, TARIFF } from '@test/fixtures';
@@ -34,7 +34,7 @@ describe('Submit', () => {
     acceptSubmit();
     const { getPathnameWithParams } = await renderEditor({ stops });
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(getSubmittedTotals()).toEqual([29.5]);
     expect(getPathnameWithParams()).toBe('/batches/batch-1/heroes?submitted=1');
@@ -58,7 +58,7 @@ describe('Submit', () => {
   it('is blocked without a stop', async () => {
     await renderEditor();
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText('Add at least one stop')).toBeOnTheScreen();
     expect(apiMock.history.post).toHaveLength(0);
@@ -67,7 +67,7 @@ describe('Submit', () => {
   it('is blocked by a stop outside the zones, which it names', async () => {
     await renderEditor({ stops: [...stops, buildStopFields(OUTSIDE_POINT)] });
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText(/^Stop 2 is outside the delivery area/)).toBeOnTheScreen();
     expect(getSubmittedTotals()).toEqual([]);
@@ -93,10 +93,10 @@ describe('Submit', () => {
   it('locks the editor and withdraws Undo while it runs', async () => {
     apiMock.onPost(SUBMIT_URL).reply(withholdResponse);
     await renderEditor({ stops: buildNamedStops('Ama', 'Kofi') });
-    await tapButton('Move or remove stop 2');
-    await tapButton('Remove stop');
+    await pressButton('Move or remove stop 2');
+    await pressButton('Remove stop');
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(screen.getByRole('button', { name: 'Add stop' })).toBeDisabled();
     expect(screen.getByTestId('stop-row')).toBeDisabled();
@@ -108,7 +108,7 @@ describe('Submit', () => {
     const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi') });
     fireEvent(screen.getByTestId('stop-list'), 'dragEnd', { from: 1, to: 0 });
 
-    await tapButton('Submit');
+    await pressButton('Submit');
     await advanceTime(1_000);
 
     expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Kofi']);
@@ -118,7 +118,7 @@ describe('Submit', () => {
     apiMock.onPost(SUBMIT_URL).reply(respondWithProblem(503, 'database_unavailable'));
     await renderEditor({ stops });
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText(/Soma is unavailable for a moment/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
@@ -130,8 +130,8 @@ describe('Submit', () => {
       .onPost(SUBMIT_URL)
       .reply(() => new Promise((resolve) => setTimeout(resolve, delayMs, [200, buildBatch()])));
     const { getPathname } = await renderEditor({ stops });
-    await tapButton('Submit');
-    await tapButton('Back');
+    await pressButton('Submit');
+    await pressButton('Back');
 
     await advanceTime(delayMs);
 
@@ -145,7 +145,7 @@ describe('unfinished work', () => {
     const form = { draftId, formKey: NEW_STOP_FORM_KEY, values: HALF_TYPED_STOP };
     act(() => store.dispatch(draftActions.setStopForm(form)));
 
-    await tapButton('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText('1 pasted row moves to a new draft')).toBeOnTheScreen();
     expect(screen.getByText('The unfinished stop moves to a new draft')).toBeOnTheScreen();
@@ -156,9 +156,9 @@ describe('unfinished work', () => {
     acceptSubmit();
     const importRows = [buildUnresolvedRow()];
     const { store } = await renderEditor({ stops, importRows });
-    await tapButton('Submit');
+    await pressButton('Submit');
 
-    await tapButton('Submit for GH₵29.50');
+    await pressButton('Submit for GH₵29.50');
 
     expect(selectListedDrafts(store.getState())).toMatchObject([{ stops: [], importRows }]);
   });
@@ -175,18 +175,18 @@ describe('a changed price', () => {
 
   it('is submitted once the vendor accepts it', async () => {
     await renderEditor({ stops });
-    await tapButton('Submit');
+    await pressButton('Submit');
 
-    await tapButton('Submit for GH₵31.50');
+    await pressButton('Submit for GH₵31.50');
 
     expect(getSubmittedTotals()).toEqual([29.5, 31.5]);
   });
 
   it('shows in the editor when the vendor keeps the draft', async () => {
     await renderEditor({ stops });
-    await tapButton('Submit');
+    await pressButton('Submit');
 
-    await tapButton('Keep as draft');
+    await pressButton('Keep as draft');
 
     expect(screen.getByTestId('total-cost')).toHaveTextContent(/GH₵31\.50/);
     expect(getSubmittedTotals()).toEqual([29.5]);
@@ -198,7 +198,7 @@ describe('an unknown outcome', () => {
     apiMock.onPost(SUBMIT_URL).networkError();
     const view = await renderEditor({ stops });
     apiMock.onGet(BATCH_URL).networkError();
-    await tapButton('Submit');
+    await pressButton('Submit');
     return view;
   }
 
@@ -213,9 +213,9 @@ describe('an unknown outcome', () => {
   it('leads to the Hero Picker when the submit went through', async () => {
     const { batchId, getPathname } = await submitWithoutAnswer();
     apiMock.onGet(BATCH_URL).reply(200, buildBatch({ id: batchId, version: 2 }));
-    await tapButton('Check now');
+    await pressButton('Check now');
 
-    await tapButton('Choose a hero');
+    await pressButton('Choose a hero');
 
     expect(getPathname()).toBe(`/batches/${batchId}/heroes`);
   });
@@ -225,7 +225,7 @@ describe('an unknown outcome', () => {
     const batch = buildBatch({ id: batchId, status: 'draft', submittedAt: null });
     apiMock.onGet(BATCH_URL).reply(200, batch);
 
-    await tapButton('Check now');
+    await pressButton('Check now');
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
   });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,7 +12,6 @@ import {
   buildUnresolvedRow,
   getRecipientNames,
   renderEditor,
-  tapButton,
 } from '@test/batchEditor';
 import { buildStopFields, buildStopFieldsList } from '@test/draftFixtures';
 import { buildVendor, OUTSIDE_POINT, STOP_POINT } from '@test/fixtures';
@@ -51,7 +51,7 @@ describe('costs', () => {
   it('explains the tariff and that a failed stop still costs', async () => {
     await renderEditor({ stops: buildNamedStops('Ama') });
 
-    await tapButton(/Delivery cost/);
+    await pressButton(/Delivery cost/);
 
     expect(await screen.findByText('GH₵3.00')).toBeOnTheScreen();
     expect(screen.getByText(/A failed stop still costs its fee/)).toBeOnTheScreen();
@@ -60,10 +60,10 @@ describe('costs', () => {
   it('reprices the stops when the pickup moves', async () => {
     await renderEditor({ stops: buildNamedStops('Ama') });
 
-    await tapButton(/Pickup/);
+    await pressButton(/Pickup/);
     await screen.findByTestId('picker-map');
     tapMapAt(STOP_POINT);
-    await tapButton('Confirm');
+    await pressButton('Confirm');
 
     expect(screen.getByTestId('total-cost')).toHaveTextContent(/GH₵15\.00/);
   });
@@ -73,7 +73,7 @@ describe('costs', () => {
     await renderEditor({ stops: buildNamedStops('Ama') });
     apiMock.resetHandlers();
 
-    await tapButton('Try again');
+    await pressButton('Try again');
 
     expect(screen.getByTestId('total-cost')).toHaveTextContent(/GH₵29\.50/);
   });
@@ -99,7 +99,7 @@ describe('the stop list', () => {
     runRowAction(1, 'remove');
     expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Efua']);
 
-    await tapButton('Undo');
+    await pressButton('Undo');
 
     expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Kofi', 'Efua']);
   });
@@ -127,8 +127,8 @@ describe('the stop list', () => {
   it("moves a stop from its handle's menu", async () => {
     const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi', 'Efua') });
 
-    await tapButton('Move or remove stop 1');
-    await tapButton('Move to the bottom');
+    await pressButton('Move or remove stop 1');
+    await pressButton('Move to the bottom');
 
     expect(getRecipientNames(getDraft())).toEqual(['Kofi', 'Efua', 'Ama']);
   });
@@ -169,7 +169,7 @@ describe('pasted lists', () => {
   it('opens the import on the clipboard', async () => {
     const { draftId, getPathnameWithParams } = await renderEditor();
 
-    await tapButton('Paste a list');
+    await pressButton('Paste a list');
 
     expect(getPathnameWithParams()).toBe(`/drafts/${draftId}/import?source=clipboard`);
   });
@@ -177,7 +177,7 @@ describe('pasted lists', () => {
   it('leads back to unresolved rows', async () => {
     const view = await renderEditor({ importRows: [buildUnresolvedRow()] });
 
-    await tapButton(/1 pasted row not added yet/);
+    await pressButton(/1 pasted row not added yet/);
 
     expect(view.getPathnameWithParams()).toBe(`/drafts/${view.draftId}/import`);
   });
@@ -243,18 +243,18 @@ describe('leaving', () => {
   it('discards a blank draft', async () => {
     const { getDraft } = await renderEditor();
 
-    await tapButton('Back');
+    await pressButton('Back');
 
     expect(getDraft()).toBeUndefined();
   });
 
   it('keeps a draft that has only a note', async () => {
     const { getDraft } = await renderEditor();
-    await tapButton('Add a note for the hero');
+    await pressButton('Add a note for the hero');
     fireEvent.changeText(await screen.findByLabelText('Note for the hero'), 'Side door');
-    await tapButton('Done');
+    await pressButton('Done');
 
-    await tapButton('Back');
+    await pressButton('Back');
 
     expect(getDraft()?.note).toBe('Side door');
   });
@@ -262,7 +262,7 @@ describe('leaving', () => {
   it('syncs even an empty draft on "Save draft"', async () => {
     const { getDraft, getPathname } = await renderEditor();
 
-    await tapButton('Save draft');
+    await pressButton('Save draft');
 
     expect(getPathname()).toBe('/');
     expect(getDraft()?.serverVersion).toBe(1);
@@ -270,11 +270,11 @@ describe('leaving', () => {
 
   it('deletes the draft after a confirmation', async () => {
     const { getDraft, getPathname } = await renderEditor({ stops: buildNamedStops('Ama') });
-    await tapButton('More options');
-    await tapButton('Delete draft');
+    await pressButton('More options');
+    await pressButton('Delete draft');
     await screen.findByText('Delete this draft?');
 
-    await tapButton('Delete draft');
+    await pressButton('Delete draft');
     await advanceTime(SYNC_DELAY_MS);
 
     expect(getDraft()).toBeUndefined();
@@ -295,7 +295,7 @@ describe('a vendor who is not approved', () => {
   it('can still delete the draft', async () => {
     await renderEditor({ stops: buildNamedStops('Ama') }, { vendor });
 
-    await tapButton('More options');
+    await pressButton('More options');
 
     expect(await screen.findByRole('button', { name: 'Delete draft' })).toBeEnabled();
   });
@@ -311,7 +311,7 @@ describe('a draft that is gone', () => {
   it('leads to the Batches tab', async () => {
     const { getPathname } = await renderApp({ url: '/drafts/unknown' });
 
-    await tapButton('Go to Batches');
+    await pressButton('Go to Batches');
 
     expect(getPathname()).toBe('/batches');
   });

@@ -1,10 +1,11 @@
+import { fillField, pressButton } from '@test/interactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { selectStopForms } from '@/store/slices/drafts';
 import { apiMock } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
-import { buildNamedStops, getRecipientNames, renderEditor, tapButton } from '@test/batchEditor';
+import { buildNamedStops, getRecipientNames, renderEditor } from '@test/batchEditor';
 import { buildStopFields } from '@test/draftFixtures';
 import { OUTSIDE_POINT, PICKUP_POINT, STOP_POINT, TIMESTAMP } from '@test/fixtures';
 import { tapMapAt } from '@test/locationPicker';
@@ -22,47 +23,42 @@ const RECIPIENT = {
   lastUsedAt: TIMESTAMP,
 };
 
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushRequests();
-}
-
 async function dropPin(point) {
   fireEvent.press(screen.getByTestId('stop-location'));
   await screen.findByTestId('location-picker');
   await flushRequests();
   tapMapAt(point);
-  await tapButton('Confirm');
+  await pressButton('Confirm');
 }
 
 async function openNewStop(content) {
   const view = await renderEditor(content);
-  await tapButton('Add stop');
+  await pressButton('Add stop');
   return view;
 }
 
 async function openSavedStop(overrides) {
   const view = await renderEditor({ stops: [buildStopFields({ ...STOP_POINT, ...overrides })] });
-  await tapButton(/Ama Owusu/);
+  await pressButton(/Ama Owusu/);
   return view;
 }
 
 async function fillRequiredFields() {
-  await typeText('Recipient phone', '024 123 4567');
-  await typeText('Recipient name', 'Kofi');
+  await fillField('Recipient phone', '024 123 4567');
+  await fillField('Recipient name', 'Kofi');
   await dropPin(STOP_POINT);
-  await typeText('Address or landmark', 'Blue gate');
+  await fillField('Address or landmark', 'Blue gate');
 }
 
 describe('a new stop', () => {
   it('is saved with every field', async () => {
     const { getDraft } = await openNewStop();
     await fillRequiredFields();
-    await typeText('Cash to collect', '19.99');
-    await typeText('Item', '3 jollof packs');
-    await typeText('Instructions', 'Call first');
+    await fillField('Cash to collect', '19.99');
+    await fillField('Item', '3 jollof packs');
+    await fillField('Instructions', 'Call first');
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(getDraft()?.stops).toMatchObject([
       {
@@ -100,9 +96,9 @@ describe('a new stop', () => {
 
   it('searches the map for an address that was typed first', async () => {
     await openNewStop();
-    await typeText('Address or landmark', 'Accra Mall');
+    await fillField('Address or landmark', 'Accra Mall');
 
-    await tapButton(/Choose on map/);
+    await pressButton(/Choose on map/);
 
     expect(await screen.findByRole('searchbox')).toHaveDisplayValue('Accra Mall');
   });
@@ -111,7 +107,7 @@ describe('a new stop', () => {
     const { getDraft } = await openNewStop();
     await fillRequiredFields();
 
-    await tapButton('Save, add another');
+    await pressButton('Save, add another');
 
     expect(getRecipientNames(getDraft())).toEqual(['Kofi']);
     expect(screen.getByRole('heading', { name: 'Stop 2' })).toBeOnTheScreen();
@@ -134,7 +130,7 @@ describe('a new stop', () => {
     act(() => router.push(`/drafts/${draftId}/stop?stopId=unknown`));
     await fillRequiredFields();
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Kofi']);
   });
@@ -142,7 +138,7 @@ describe('a new stop', () => {
   it('mentions a stop with the same phone number', async () => {
     await openNewStop({ stops: [buildStopFields()] });
 
-    await typeText('Recipient phone', '0240000301');
+    await fillField('Recipient phone', '0240000301');
 
     expect(screen.getByText('Stop 1 has this number too.')).toBeOnTheScreen();
   });
@@ -152,7 +148,7 @@ describe('validation', () => {
   it('names every missing field on Save', async () => {
     const { getDraft } = await openNewStop();
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(screen.getByText('Enter a phone number.')).toBeOnTheScreen();
     expect(screen.getByText('Enter the recipient’s name.')).toBeOnTheScreen();
@@ -172,7 +168,7 @@ describe('validation', () => {
     ['Instructions', 'A'.repeat(501), /500 characters or fewer/],
   ])('flags an invalid "%s" when the field is left (%#)', async (label, text, expected) => {
     await openNewStop();
-    await typeText(label, text);
+    await fillField(label, text);
 
     fireEvent(screen.getByLabelText(label), 'blur');
 
@@ -190,11 +186,11 @@ describe('validation', () => {
 
   it('clears an error as soon as it is corrected', async () => {
     await openNewStop();
-    await typeText('Recipient phone', '02412345');
+    await fillField('Recipient phone', '02412345');
     fireEvent(screen.getByLabelText('Recipient phone'), 'blur');
     await screen.findByText(/Invalid phone number/);
 
-    await typeText('Recipient phone', '0241234567');
+    await fillField('Recipient phone', '0241234567');
 
     expect(screen.queryByText(/Invalid phone number/)).toBeNull();
   });
@@ -202,7 +198,7 @@ describe('validation', () => {
   it('refuses a pin outside the zones', async () => {
     await openSavedStop(OUTSIDE_POINT);
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(screen.getByText('Soma doesn’t deliver here. Move the pin.')).toBeOnTheScreen();
   });
@@ -211,9 +207,9 @@ describe('validation', () => {
 describe('a saved stop', () => {
   it('is updated in place', async () => {
     const { getDraft } = await openSavedStop();
-    await typeText('Cash to collect', '');
+    await fillField('Cash to collect', '');
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(getDraft()?.stops).toMatchObject([{ recipientName: 'Ama Owusu', codAmount: 0 }]);
   });
@@ -222,7 +218,7 @@ describe('a saved stop', () => {
     const { getDraft } = await openSavedStop({ isLocationApproximate: true });
     await dropPin(PICKUP_POINT);
 
-    await tapButton('Save stop');
+    await pressButton('Save stop');
 
     expect(getDraft()?.stops).toMatchObject([
       { ...PICKUP_POINT, addressText: 'Cantonments', isLocationApproximate: false },
@@ -232,7 +228,7 @@ describe('a saved stop', () => {
   it('can be removed, with Undo on offer', async () => {
     const { getDraft } = await openSavedStop();
 
-    await tapButton('Remove stop');
+    await pressButton('Remove stop');
 
     expect(getDraft()?.stops).toEqual([]);
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
@@ -242,12 +238,12 @@ describe('a saved stop', () => {
 describe('unfinished input', () => {
   it('comes back as typed after a relaunch', async () => {
     const { draftId, unmount } = await openNewStop();
-    await typeText('Recipient phone', '024 1');
+    await fillField('Recipient phone', '024 1');
     await dropPin(STOP_POINT);
     unmount();
     await renderApp({ url: `/drafts/${draftId}`, isOnline: false });
 
-    await tapButton(/Unfinished stop/);
+    await pressButton(/Unfinished stop/);
 
     expect(screen.getByLabelText('Recipient phone')).toHaveDisplayValue('024 1');
     expect(screen.getByTestId('stop-cost')).toHaveTextContent(/GH₵29\.50/);
@@ -255,20 +251,20 @@ describe('unfinished input', () => {
 
   it('is not kept when it is typed back to the saved text', async () => {
     const { store, draftId } = await openSavedStop();
-    await typeText('Recipient name', 'Ama O');
+    await fillField('Recipient name', 'Ama O');
 
-    await typeText('Recipient name', 'Ama Owusu');
+    await fillField('Recipient name', 'Ama Owusu');
 
     expect(selectStopForms(store.getState(), draftId)).toEqual({});
   });
 
   it('can be discarded, which restores the saved stop', async () => {
     await openSavedStop();
-    await typeText('Recipient name', 'Someone else');
-    await tapButton('Back');
-    await tapButton(/Unsaved changes to stop 1/);
+    await fillField('Recipient name', 'Someone else');
+    await pressButton('Back');
+    await pressButton(/Unsaved changes to stop 1/);
 
-    await tapButton('Discard changes');
+    await pressButton('Discard changes');
 
     expect(screen.getByLabelText('Recipient name')).toHaveDisplayValue('Ama Owusu');
   });
@@ -281,10 +277,10 @@ describe('past recipients', () => {
 
   it('fill the name, address, pin and instructions, and no COD', async () => {
     const { getDraft } = await openNewStop();
-    await typeText('Recipient phone', '024 00');
+    await fillField('Recipient phone', '024 00');
 
-    await tapButton(/Efua Mensah/);
-    await tapButton('Save stop');
+    await pressButton(/Efua Mensah/);
+    await pressButton('Save stop');
 
     const { deliveryCount, lastUsedAt, ...expected } = RECIPIENT;
     expect(getDraft()?.stops).toMatchObject([{ ...expected, codAmount: 0 }]);
@@ -293,10 +289,10 @@ describe('past recipients', () => {
   it('are found by name, offline too', async () => {
     await renderEditor();
     await setIsOnline(false);
-    await tapButton('Add stop');
-    await typeText('Recipient name', 'mens');
+    await pressButton('Add stop');
+    await fillField('Recipient name', 'mens');
 
-    await tapButton(/Efua Mensah/);
+    await pressButton(/Efua Mensah/);
 
     expect(screen.getByText(/filled from 4 past deliveries/)).toBeOnTheScreen();
   });
@@ -304,16 +300,16 @@ describe('past recipients', () => {
   it('are stored with the form as soon as they fill it', async () => {
     const { store, draftId } = await openNewStop();
 
-    await tapButton(/Efua Mensah/);
+    await pressButton(/Efua Mensah/);
 
     expect(selectStopForms(store.getState(), draftId).new?.recipientName).toBe('Efua Mensah');
   });
 
   it('are not suggested by name once another number is complete', async () => {
     await openNewStop();
-    await typeText('Recipient phone', '055 123 4567');
+    await fillField('Recipient phone', '055 123 4567');
 
-    await typeText('Recipient name', 'Efua');
+    await fillField('Recipient name', 'Efua');
 
     expect(screen.queryByTestId('recipient-suggestions')).toBeNull();
   });
@@ -322,7 +318,7 @@ describe('past recipients', () => {
     apiMock.onGet('/recipients').reply(200, { items: [{ ...RECIPIENT, lat: null, lng: null }] });
     await openNewStop();
 
-    await tapButton(/Efua Mensah/);
+    await pressButton(/Efua Mensah/);
 
     expect(screen.getByText(/failed as a wrong address/)).toBeOnTheScreen();
     expect(screen.getByText('Choose on map')).toBeOnTheScreen();

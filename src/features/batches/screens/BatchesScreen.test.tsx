@@ -1,7 +1,15 @@
-import { apiMock, mockBatch, respondWithProblem, withholdResponse } from '@test/apiMock';
+import {
+  apiMock,
+  countGetRequests,
+  listGetRequests,
+  mockBatch,
+  respondWithProblem,
+  withholdResponse,
+} from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildStopFields, OSU_PICKUP } from '@test/draftFixtures';
 import { buildBatch, buildStop, buildVendor, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime, flushRequests } from '@test/timers';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -46,7 +54,7 @@ async function scrollList(y: number) {
 }
 
 function getLastListParams() {
-  return apiMock.history.get.findLast((request) => request.url === '/batches')?.params;
+  return listGetRequests('/batches').at(-1)?.params;
 }
 
 /** The draft stays on the phone, because its save is never answered. */
@@ -57,11 +65,6 @@ async function addDraft(store: AppStore) {
   act(() => void store.dispatch(action));
   await flushRequests();
   return action.payload;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushRequests();
 }
 
 async function searchBatches(query: string) {
@@ -193,7 +196,7 @@ describe('paging', () => {
     act(() => void store.dispatch(api.util.invalidateTags(['BatchList'])));
     await flushRequests();
 
-    expect(apiMock.history.get.filter((request) => request.url === '/batches')).toHaveLength(2);
+    expect(countGetRequests('/batches')).toBe(2);
   });
 
   it('loads the next page at the end of the list', async () => {

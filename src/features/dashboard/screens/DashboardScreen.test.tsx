@@ -1,6 +1,7 @@
 import { apiMock, mockBatch, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { buildStopFields, OSU_PICKUP } from '@test/draftFixtures';
 import { buildBatch, buildStop, buildVendor } from '@test/fixtures';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildCashStatement, buildDashboard } from '@test/reportFixtures';
 import { advanceTime, flushRequests } from '@test/timers';
@@ -28,8 +29,8 @@ function mockDashboard(overrides: Partial<Dashboard> = {}, period = 'today') {
   apiMock.onGet('/dashboard', { params: { period } }).reply(200, dashboard);
 }
 
-async function press(role: 'button' | 'tab', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function selectPeriod(name: string) {
+  fireEvent.press(screen.getByRole('tab', { name }));
   await flushRequests();
 }
 
@@ -60,7 +61,7 @@ describe('figures', () => {
     mockDashboard({ codCollected: 55 }, 'yesterday');
     await renderApp();
 
-    await press('tab', 'Yesterday');
+    await selectPeriod('Yesterday');
 
     expect(screen.getByTestId('cod-collected')).toHaveTextContent('GH₵55.00');
   });
@@ -70,7 +71,7 @@ describe('figures', () => {
     apiMock.onGet('/dashboard', { params: { period: 'yesterday' } }).reply(withholdResponse);
     await renderApp();
 
-    await press('tab', 'Yesterday');
+    await selectPeriod('Yesterday');
 
     expect(screen.queryByTestId('cod-collected')).not.toBeOnTheScreen();
   });
@@ -80,7 +81,7 @@ describe('figures', () => {
     mockDashboard();
     await renderApp();
 
-    await press('button', 'Try again');
+    await pressButton('Try again');
 
     expect(screen.getByTestId('cod-collected')).toHaveTextContent('GH₵1,840.00');
   });
@@ -88,9 +89,9 @@ describe('figures', () => {
   it('opens the statement of the chosen period from the COD card', async () => {
     apiMock.onGet('/reports/cod').reply(200, buildCashStatement());
     await renderApp();
-    await press('tab', 'Yesterday');
+    await selectPeriod('Yesterday');
 
-    await press('button', /COD collected/);
+    await pressButton(/COD collected/);
 
     expect(screen.getByRole('button', { name: 'Yesterday' })).toBeSelected();
   });
@@ -126,10 +127,10 @@ describe('saved figures', () => {
   it('dates all-time figures of an earlier day', async () => {
     mockDashboard({}, 'all');
     const app = await renderApp();
-    await press('tab', 'All Time');
+    await selectPeriod('All Time');
     await relaunchOffline(app, NEXT_MORNING);
 
-    await press('tab', 'All Time');
+    await selectPeriod('All Time');
 
     expect(screen.getByText('These figures are from 11 Jun.')).toBeOnTheScreen();
   });
@@ -160,7 +161,7 @@ describe('approval', () => {
   it('opens a new draft for an approved vendor', async () => {
     const app = await renderApp();
 
-    await press('button', 'New batch');
+    await pressButton('New batch');
 
     expect(app.getPathname()).toMatch(/^\/drafts\//);
   });
@@ -181,7 +182,7 @@ describe('approval', () => {
     const app = await renderApp({ vendor });
     expect(screen.getByText('Wrong number.')).toBeOnTheScreen();
 
-    await press('button', 'Update profile');
+    await pressButton('Update profile');
 
     expect(app.getPathname()).toBe('/profile/edit');
   });
@@ -193,7 +194,7 @@ describe('recent batches', () => {
     mockBatch(buildBatch(), [buildStop()]);
     const app = await renderApp();
 
-    await press('button', /B-260611-0007/);
+    await pressButton(/B-260611-0007/);
 
     expect(app.getPathname()).toBe('/batches/batch-1');
   });
@@ -216,7 +217,7 @@ describe('recent batches', () => {
     mockDashboard({ recentBatches });
     await renderApp();
 
-    await press('button', 'Show 2 more');
+    await pressButton('Show 2 more');
 
     expect(screen.getAllByTestId('batch-card')).toHaveLength(12);
   });
@@ -254,7 +255,7 @@ describe('statistics', () => {
     mockDashboard({ dailyStopCounts });
     await renderApp();
 
-    await press('button', 'Wed 10 Jun: 12 delivered, 2 failed');
+    await pressButton('Wed 10 Jun: 12 delivered, 2 failed');
 
     expect(screen.getByTestId('chart-figures')).toHaveTextContent(/^Wed 10 Jun.*12 delivered/);
   });
@@ -263,7 +264,7 @@ describe('statistics', () => {
     mockDashboard({ dailyStopCounts });
     await renderApp();
 
-    await press('button', 'Previous day');
+    await pressButton('Previous day');
 
     expect(screen.getByTestId('chart-figures')).toHaveTextContent(/^Thu 11 Jun.*24 delivered/);
   });

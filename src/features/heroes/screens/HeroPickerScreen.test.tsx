@@ -1,8 +1,14 @@
-import { apiMock, getRequestBodies, mockBatch, respondWithProblem } from '@test/apiMock';
+import {
+  apiMock,
+  getRequestBodies,
+  holdResponse,
+  mockBatch,
+  respondWithProblem,
+} from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildBatch, buildStop, buildVendor, EAST_LEGON_ZONE } from '@test/fixtures';
-import { emitEvents, holdResponse } from '@test/liveEvents';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
+import { emitEvents } from '@test/liveEvents';
 import { renderApp } from '@test/renderApp';
 import { buildAssignedBatch, buildHero } from '@test/trackingFixtures';
 import { fireEvent, screen } from '@testing-library/react-native';

@@ -1,8 +1,9 @@
+import { pressButton } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { CITY, OUTSIDE_POINT, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
-import { pressButton, renderPicker, tapMapAt } from '@test/locationPicker';
+import { renderPicker, tapMapAt } from '@test/locationPicker';
 import { animateToRegion } from '@test/mocks/reactNativeMaps';
 import { advanceTime } from '@test/timers';
 

@@ -1,9 +1,10 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { apiMock } from '@test/apiMock';
 import { STOP_POINT, TIMESTAMP } from '@test/fixtures';
-import { pressButton, renderPicker, tapMapAt } from '@test/locationPicker';
+import { renderPicker, tapMapAt } from '@test/locationPicker';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 

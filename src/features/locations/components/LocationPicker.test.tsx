@@ -1,9 +1,10 @@
+import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { apiMock, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { OUTSIDE_POINT, STOP_POINT, ZONES } from '@test/fixtures';
-import { createMapEvent, pressButton, renderPicker, tapMapAt } from '@test/locationPicker';
+import { createMapEvent, renderPicker, tapMapAt } from '@test/locationPicker';
 
 const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm' });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { apiMock, respondWithProblem } from '@test/apiMock';
+import { apiMock, listGetRequests, respondWithProblem } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { CITY, STOP_POINT } from '@test/fixtures';
 import { renderComponent } from '@test/renderComponent';
@@ -18,7 +18,6 @@ function FirstResult() {
 
 const mockPlaceList = () =>
   apiMock.onGet('/places').reply(200, { items: [place], attribution: null }, { etag: '"1"' });
-const getPlaceRequests = () => apiMock.history.get.filter(({ url }) => url === '/places');
 
 it('shares one download between its users', async () => {
   mockPlaceList();
@@ -31,7 +30,7 @@ it('shares one download between its users', async () => {
   );
 
   expect(screen.getAllByText('Adjoa Bakery')).toHaveLength(2);
-  expect(getPlaceRequests()).toHaveLength(1);
+  expect(listGetRequests('/places')).toHaveLength(1);
 });
 
 it('uses the saved list when the server answers its ETag with 304', async () => {
@@ -42,7 +41,7 @@ it('uses the saved list when the server answers its ETag with 304', async () => 
 
   await renderComponent(<FirstResult />, { services: { files: services.files } });
 
-  expect(getPlaceRequests().at(-1).headers['If-None-Match']).toBe('"1"');
+  expect(listGetRequests('/places').at(-1).headers['If-None-Match']).toBe('"1"');
   expect(screen.getByText('Adjoa Bakery')).toBeOnTheScreen();
 });
 

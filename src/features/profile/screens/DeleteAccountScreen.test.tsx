@@ -1,6 +1,6 @@
 import { apiMock, getRequestBodies, respondWithProblem } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 

@@ -1,8 +1,7 @@
 import { apiMock, getRequestBodies, respondWithProblem } from '@test/apiMock';
 import { buildVendor, CITY } from '@test/fixtures';
-import { pressButton } from '@test/pressButton';
+import { pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { selectOption } from '@test/selectOption';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openEditor(vendor = buildVendor()) {

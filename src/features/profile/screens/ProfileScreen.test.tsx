@@ -1,6 +1,6 @@
 import { apiMock, respondWithProblem } from '@test/apiMock';
 import { buildVendor, PICKUP_POINT } from '@test/fixtures';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { act, screen } from '@testing-library/react-native';

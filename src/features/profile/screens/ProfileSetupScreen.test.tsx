@@ -1,9 +1,8 @@
 import { apiMock, getRequestBodies, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildVendor, CITY, PICKUP_POINT } from '@test/fixtures';
-import { pressButton } from '@test/pressButton';
+import { pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { selectOption } from '@test/selectOption';
 import { flushRequests } from '@test/timers';
 import { fireEvent, screen } from '@testing-library/react-native';
 

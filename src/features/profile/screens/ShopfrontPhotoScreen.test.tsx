@@ -1,6 +1,6 @@
 import { apiMock, respondWithProblem } from '@test/apiMock';
 import { buildVendor } from '@test/fixtures';
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';

@@ -1,10 +1,17 @@
-import { apiMock, mockBatch, respondWithProblem, withholdResponse } from '@test/apiMock';
+import {
+  apiMock,
+  listGetRequests,
+  mockBatch,
+  respondWithProblem,
+  withholdResponse,
+} from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildBatch, buildStop } from '@test/fixtures';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildCashStatement, buildCashTotals, buildPaymentDifference } from '@test/reportFixtures';
-import { advanceTime, flushRequests } from '@test/timers';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { advanceTime } from '@test/timers';
+import { screen, within } from '@testing-library/react-native';
 
 import type { CashStatement } from '@/store/api';
 
@@ -28,15 +35,6 @@ function mockStatement(overrides: Partial<CashStatement> = {}) {
   const heroes = [{ heroId: 'hero-1', heroName: 'Kofi Asante', heroCode: 'H-102', totals: TOTALS }];
   const statement = buildCashStatement({ totals: TOTALS, heroes, ...overrides });
   apiMock.onGet('/reports/cod').reply(200, statement);
-}
-
-function getLastRequest(path: string) {
-  return apiMock.history.get.findLast((request) => request.url === path);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushRequests();
 }
 
 beforeEach(() => {
@@ -134,7 +132,7 @@ describe('dates', () => {
 
     await pressButton('Last 7 days');
 
-    expect(getLastRequest('/reports/cod')?.params).toEqual({
+    expect(listGetRequests('/reports/cod').at(-1)?.params).toEqual({
       from: '2026-06-05',
       to: '2026-06-11',
     });
@@ -149,7 +147,7 @@ describe('dates', () => {
     await pressButton('Thu 28 May');
     await pressButton('Show 28 May – 2 Jun');
 
-    expect(getLastRequest('/reports/cod')?.params).toEqual({
+    expect(listGetRequests('/reports/cod').at(-1)?.params).toEqual({
       from: '2026-05-28',
       to: '2026-06-02',
     });
@@ -203,7 +201,7 @@ describe('export', () => {
 
     await pressButton('Export CSV');
 
-    expect(getLastRequest('/reports/stops.csv')).toMatchObject({
+    expect(listGetRequests('/reports/stops.csv').at(-1)).toMatchObject({
       params: { from: '2026-06-01', to: '2026-06-11' },
       responseType: 'arraybuffer',
     });

@@ -1,6 +1,7 @@
 import { apiMock, respondWithProblem, withholdResponse } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildBatch, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
+import { fillField } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -16,20 +17,15 @@ const KOFI_LINE = 'Kofi Addo, 0550000302, Dzorwulu, paid';
 const SHORT_PHONE_LINE = 'Nii Lamptey, 02400003, Dzorwulu, 40';
 const UNKNOWN_PLACE_LINE = 'Adwoa Frimpong, 0550000307, Xyzzy';
 
-async function settle() {
+async function waitForSheets() {
   // A sheet waits this long for the one before it to close on iOS.
   await advanceTime(500);
   await advanceTime(500);
 }
 
-async function press(name) {
+async function pressAndWait(name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await waitForSheets();
 }
 
 /** Opens the screen as "Paste a list" does, with `lines` on the clipboard. */
@@ -43,7 +39,7 @@ async function pasteList(...lines) {
     app.store.dispatch(action);
     router.push(`/drafts/${draftId}/import?source=clipboard`);
   });
-  await settle();
+  await waitForSheets();
   return { ...app, draftId, getDraft: () => selectDraft(app.store.getState(), draftId) };
 }
 
@@ -90,7 +86,7 @@ describe('review', () => {
   it('filters the rows that need a look', async () => {
     await pasteList(AMA_LINE, SHORT_PHONE_LINE);
 
-    await press('Needs a look 1');
+    await pressAndWait('Needs a look 1');
 
     expect(screen.getByTestId('review-row')).toHaveTextContent(
       /Line 2 · Nii Lamptey.*This phone number is 2 digits short/,
@@ -100,7 +96,7 @@ describe('review', () => {
   it('adds the ready rows as stops and keeps the others with the draft', async () => {
     const { getDraft } = await pasteList(AMA_LINE, SHORT_PHONE_LINE, KOFI_LINE);
 
-    await press('Add 2 stops');
+    await pressAndWait('Add 2 stops');
 
     expect(getDraft()).toMatchObject({
       stops: [
@@ -123,7 +119,7 @@ describe('review', () => {
     await setIsOnline(false);
     Clipboard.getStringAsync.mockResolvedValue(KOFI_LINE);
 
-    await press('Paste another');
+    await pressAndWait('Paste another');
 
     expect(screen.getByRole('button', { name: 'Add 2 stops' })).toBeEnabled();
   });
@@ -133,7 +129,7 @@ describe('review', () => {
     unmount();
 
     await renderApp({ url: `/drafts/${draftId}/import` });
-    await settle();
+    await waitForSheets();
 
     expect(screen.getByText('Line 1 · Nii Lamptey')).toBeOnTheScreen();
   });
@@ -151,19 +147,19 @@ describe('review', () => {
 describe('fixing a row', () => {
   it('makes a row ready once its phone number is corrected', async () => {
     await pasteList(SHORT_PHONE_LINE);
-    await press('Fix, Line 1');
+    await pressAndWait('Fix, Line 1');
 
-    await type('Recipient phone', '024 000 0304');
-    await press('Save');
+    await fillField('Recipient phone', '024 000 0304');
+    await pressAndWait('Save');
 
     expect(screen.getByText('Ready 1')).toBeOnTheScreen();
   });
 
   it('does not save an unclear amount as no cash', async () => {
     await pasteList('Esi Badu, 0240000305, Dzorwulu, 1.200');
-    await press('Fix, Line 1');
+    await pressAndWait('Fix, Line 1');
 
-    await press('Save');
+    await pressAndWait('Save');
 
     expect(screen.getByText(/Enter the amount, or 0/)).toBeOnTheScreen();
     expect(screen.getByText('Ready 0')).toBeOnTheScreen();
@@ -171,16 +167,16 @@ describe('fixing a row', () => {
 
   it('keeps what was typed while the pin is set on the map', async () => {
     const { getDraft } = await pasteList('Nii Lamptey, 02400003, Xyzzy');
-    await press('Fix, Line 1');
-    await type('Recipient phone', '024 000 0304');
+    await pressAndWait('Fix, Line 1');
+    await fillField('Recipient phone', '024 000 0304');
 
-    await press(/Choose on map/);
+    await pressAndWait(/Choose on map/);
     fireEvent.changeText(
       screen.getByPlaceholderText('Search or paste a map link'),
       '5.6393, -0.1625',
     );
-    await press('Confirm');
-    await press('Save');
+    await pressAndWait('Confirm');
+    await pressAndWait('Save');
 
     expect(getDraft().importRows).toMatchObject([
       { recipientPhone: '+233240000304', pin: { lat: 5.6393 } },
@@ -189,24 +185,24 @@ describe('fixing a row', () => {
 
   it('asks before discarding an edit', async () => {
     await pasteList(SHORT_PHONE_LINE);
-    await press('Fix, Line 1');
-    await type('Recipient phone', '024 000 030');
+    await pressAndWait('Fix, Line 1');
+    await fillField('Recipient phone', '024 000 030');
 
-    await press('Dismiss');
-    await press('Keep editing');
+    await pressAndWait('Dismiss');
+    await pressAndWait('Keep editing');
 
     expect(screen.getByLabelText('Recipient phone')).toHaveDisplayValue('024 000 030');
   });
 
   it('sets the pin of an unknown place on the map', async () => {
     await pasteList(UNKNOWN_PLACE_LINE);
-    await press('Set pin, Line 1');
+    await pressAndWait('Set pin, Line 1');
 
     fireEvent.changeText(
       screen.getByPlaceholderText('Search or paste a map link'),
       '5.6393, -0.1625',
     );
-    await press('Confirm');
+    await pressAndWait('Confirm');
 
     expect(screen.getByText('Pin set by you')).toBeOnTheScreen();
   });
@@ -219,18 +215,18 @@ describe('fixing a row', () => {
     ];
     apiMock.onGet('/places').reply(200, { items, attribution: null });
     const { getDraft } = await pasteList('Yaw Darko, 0240000304, Grace Chapel');
-    await press('Choose, Line 1');
+    await pressAndWait('Choose, Line 1');
 
-    await press(/Grace Chapel, Airport/);
+    await pressAndWait(/Grace Chapel, Airport/);
 
     expect(getDraft().importRows[0].pin).toMatchObject(STOP_POINT);
   });
 
   it('takes the number that ends each address as its amount, when told to', async () => {
     const { getDraft } = await pasteList('Kojo 0200000306 Osu 120', 'Esi 0240000305 Dzorwulu 45');
-    await press('Fix, Line 1');
+    await pressAndWait('Fix, Line 1');
 
-    await press(/Yes, in all 2 rows/);
+    await pressAndWait(/Yes, in all 2 rows/);
 
     expect(getDraft().importRows).toMatchObject([
       { addressText: 'Osu', codAmount: 120 },
@@ -240,29 +236,29 @@ describe('fixing a row', () => {
 
   it('keeps a repeat on request', async () => {
     await pasteList(AMA_LINE, AMA_LINE);
-    await press('Review, Line 2');
+    await pressAndWait('Review, Line 2');
 
-    await press('Keep both');
+    await pressAndWait('Keep both');
 
     expect(screen.getByText('Ready 2')).toBeOnTheScreen();
   });
 
   it('removes every repeat of a list that was pasted twice', async () => {
     const { getDraft } = await pasteList(AMA_LINE, KOFI_LINE);
-    await press('Paste another');
-    await press('Review, List 2, line 1');
+    await pressAndWait('Paste another');
+    await pressAndWait('Review, List 2, line 1');
 
-    await press('Remove all 2 repeats');
+    await pressAndWait('Remove all 2 repeats');
 
     expect(getDraft().importRows.map(({ listNumber }) => listNumber)).toEqual([1, 1]);
   });
 
   it('restores a removed row with Undo', async () => {
     await pasteList(AMA_LINE, SHORT_PHONE_LINE);
-    await press('Fix, Line 2');
-    await press('Remove row');
+    await pressAndWait('Fix, Line 2');
+    await pressAndWait('Remove row');
 
-    await press('Undo');
+    await pressAndWait('Undo');
 
     expect(screen.getByText('All 2')).toBeOnTheScreen();
   });
@@ -273,8 +269,8 @@ describe('without a list on the clipboard', () => {
     await pasteList('');
     expect(screen.getByText('Nothing to paste yet')).toBeOnTheScreen();
 
-    await type('Your orders', KOFI_LINE);
-    await press('Check list');
+    await fillField('Your orders', KOFI_LINE);
+    await pressAndWait('Check list');
 
     expect(screen.getByText('Ready 1')).toBeOnTheScreen();
   });
@@ -288,9 +284,9 @@ describe('without a list on the clipboard', () => {
 
   it('asks before leaving with typed text', async () => {
     await pasteList('');
-    await type('Your orders', KOFI_LINE);
+    await fillField('Your orders', KOFI_LINE);
 
-    await press('Back');
+    await pressAndWait('Back');
 
     expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   });
@@ -299,7 +295,7 @@ describe('without a list on the clipboard', () => {
     const { services } = await pasteList('');
     mockFile(services, 'Name,Phone,Location\nKofi Addo,550000302,Dzorwulu');
 
-    await press('Open a file');
+    await pressAndWait('Open a file');
 
     expect(screen.getByText('Ready 1')).toBeOnTheScreen();
   });
@@ -308,7 +304,7 @@ describe('without a list on the clipboard', () => {
     const { services } = await pasteList('');
     mockFile(services, '', 6_000_000);
 
-    await press('Open a file');
+    await pressAndWait('Open a file');
 
     expect(screen.getByText('That list is over 5 MB')).toBeOnTheScreen();
   });
@@ -319,7 +315,7 @@ describe('while the service area loads', () => {
     apiMock.onGet('/places').reply(withholdResponse);
     const { getDraft } = await pasteList(KOFI_LINE);
 
-    await press('Cancel');
+    await pressAndWait('Cancel');
     await advanceTime(20_000);
 
     expect(getDraft().importRows).toEqual([]);
@@ -330,7 +326,7 @@ describe('while the service area loads', () => {
     await pasteList(KOFI_LINE);
     apiMock.resetHandlers();
 
-    await press('Try again');
+    await pressAndWait('Try again');
 
     expect(screen.getByText('Ready 1')).toBeOnTheScreen();
   });
