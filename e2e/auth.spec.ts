@@ -2,9 +2,13 @@ import { createLogger } from '../server/src/logger.ts';
 import type { Mail } from '../server/src/mail/mailer.ts';
 import { requestPasswordReset } from '../server/src/modules/password-resets/service.ts';
 import { expect, test } from './harness/index.ts';
-import { createEmail, fillField, fillProfile, pressButton, signIn } from './support/account.ts';
+import { createEmail } from './harness/VendorApi.ts';
+import { fillProfile, signIn } from './support/account.ts';
+import { fillField, pressButton } from './support/controls.ts';
 
-test('acceptance 1: a new vendor awaits approval and cannot create a batch', async ({ page }) => {
+test('acceptance check 1: a new vendor awaits approval and cannot create a batch', async ({
+  page,
+}) => {
   await page.goto('/');
   await pressButton(page, 'Create an account');
   await fillField(page, 'Email', createEmail());

@@ -2,7 +2,9 @@ import type { StopList } from '@/store/api';
 
 import { setApproval } from '../server/src/modules/vendors/service.ts';
 import { expect, test } from './harness/index.ts';
-import { createEmail, fillField, fillProfile, pressButton } from './support/account.ts';
+import { createEmail } from './harness/VendorApi.ts';
+import { fillProfile } from './support/account.ts';
+import { fillField, pressButton, startCountingTaps } from './support/controls.ts';
 import {
   addStop,
   chooseMenuAction,
@@ -20,9 +22,7 @@ import {
   startBatch,
   swipeStopLeft,
 } from './support/editor.ts';
-import { pickLocation } from './support/map.ts';
-
-const EAST_LEGON = { lat: 5.6393, lng: -0.1625 };
+import { EAST_LEGON_POINT, pickLocation } from './support/map.ts';
 
 test('acceptance check 2: a saved draft is in Batches with its 2 stops after a relaunch', async ({
   page,
@@ -35,7 +35,7 @@ test('acceptance check 2: a saved draft is in Batches with its 2 stops after a r
   await fillStopForm(page);
   await pressButton(page, 'Save, add another');
   await expect(page.getByRole('heading', { name: 'Stop 2' })).toBeVisible();
-  await fillStopForm(page, { name: 'Kofi Boateng', phone: '0550000302', point: EAST_LEGON });
+  await fillStopForm(page, { name: 'Kofi Boateng', phone: '0550000302', point: EAST_LEGON_POINT });
   await pressButton(page, 'Save stop');
   await pressButton(page, 'Save draft');
   await expect(getEditor(page)).toBeHidden();
@@ -123,9 +123,7 @@ test('a returning recipient is added in 3 taps', async ({ page, createVendor, op
   await vendor.createSubmittedBatch({ stops: 8 });
   await openApp(vendor);
   await startBatch(page);
-  let tapCount = 0;
-  await page.exposeFunction('countTap', () => (tapCount += 1));
-  await page.evaluate(`addEventListener('pointerdown', () => countTap(), true)`);
+  const getTapCount = await startCountingTaps(page);
 
   await pressButton(page, 'Add stop');
   await expect(page.getByLabel('Recipient phone')).toBeFocused();
@@ -134,7 +132,7 @@ test('a returning recipient is added in 3 taps', async ({ page, createVendor, op
   await pressButton(page, 'Save stop');
 
   await expect(getStopRows(page)).toHaveText([/Yaw Darko.*Spintex Road.*No COD/]);
-  expect(tapCount).toBe(3);
+  expect(getTapCount()).toBe(3);
 });
 
 test('COD of 0.10, 0.20 and 19.99 totals 20.29 everywhere', async ({
@@ -170,7 +168,7 @@ test("moving a stop's pin changes its distance, zone and cost, and the total", a
   await getStopRows(page).click();
   await expect(page.getByTestId('stop-location')).toContainText('Airport zone');
 
-  await chooseStopLocation(page, EAST_LEGON);
+  await chooseStopLocation(page, EAST_LEGON_POINT);
 
   await expect(page.getByTestId('stop-location')).toContainText('East Legon zone');
   await pressButton(page, 'Save stop');

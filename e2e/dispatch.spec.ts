@@ -1,5 +1,5 @@
 import { expect, test } from './harness/index.ts';
-import { pressButton } from './support/account.ts';
+import { pressButton } from './support/controls.ts';
 import { Rider } from './support/rider.ts';
 import {
   chooseMenuAction,

@@ -4,7 +4,8 @@ import type { ServiceContext } from '../server/src/dependencies.ts';
 import { insertCity, upsertZone } from '../server/src/modules/cities/queries.ts';
 import { setTariff } from '../server/src/modules/cities/service.ts';
 import { expect, test } from './harness/index.ts';
-import { fillField, pressButton, signIn } from './support/account.ts';
+import { signIn } from './support/account.ts';
+import { fillField, pressButton } from './support/controls.ts';
 import {
   addStop,
   expectSyncState,

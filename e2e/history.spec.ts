@@ -1,8 +1,8 @@
 import { expect, test } from './harness/index.ts';
+import { pressButton } from './support/controls.ts';
 import {
   getAccraMidnight,
   getBatchCards,
-  pressChip,
   searchBatches,
   submitBatchAt,
 } from './support/history.ts';
@@ -21,7 +21,7 @@ test('acceptance check 11: the Yesterday filter lists only yesterday’s batches
   await openApp(vendor, '/batches');
   await expect(getBatchCards(page, 'batches')).toHaveCount(2);
 
-  await pressChip(page, 'Yesterday');
+  await pressButton(page, 'Yesterday');
 
   await expect(getBatchCards(page, 'batches')).toHaveText([new RegExp(yesterdayBatch.reference)]);
 });
@@ -44,10 +44,10 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {
       await openApp(vendor, '/batches');
       const cards = getBatchCards(page, 'batches');
 
-      await pressChip(page, 'Today');
+      await pressButton(page, 'Today');
       await expect(cards).toHaveText([/No hero yet · 00:00/]);
 
-      await pressChip(page, 'Yesterday');
+      await pressButton(page, 'Yesterday');
       await expect(cards).toHaveText([/Yesterday, 23:59/, /Yesterday, 00:00/]);
     });
 
@@ -64,13 +64,13 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {
       await page.getByRole('button', { name: 'Create a batch' }).click();
       await page.getByRole('button', { name: 'Save draft' }).click();
       const cards = getBatchCards(page, 'batches');
-      await pressChip(page, 'Today');
+      await pressButton(page, 'Today');
       await expect(cards).toHaveCount(1);
 
       await page.clock.fastForward('10:00');
 
       await expect(cards).toHaveCount(0);
-      await pressChip(page, 'Yesterday');
+      await pressButton(page, 'Yesterday');
       await expect(cards).toHaveText([/Saved on this phone · Yesterday, 23:5\d/]);
     });
   });
@@ -129,7 +129,7 @@ test('a draft made offline is listed once after it syncs', async ({
   await expect(cards).toHaveText([/^B-\d{6}-\d{4}/]);
   // A sync does not refetch the list. A new filter's response holds the server's copy.
   const draftList = page.waitForResponse('**/batches?*status=draft');
-  await pressChip(page, 'Draft');
+  await pressButton(page, 'Draft');
   expect((await (await draftList).json()).items).toHaveLength(1);
 
   await expect(page.getByRole('progressbar')).toBeHidden();

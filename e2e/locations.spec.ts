@@ -1,5 +1,6 @@
 import { expect, test } from './harness/index.ts';
 import {
+  EAST_LEGON_POINT,
   getConfirmButton,
   getMapPixel,
   getPicker,
@@ -9,7 +10,6 @@ import {
 } from './support/map.ts';
 
 const TOGO_POINT = { lat: 6.1725, lng: 1.2314 };
-const EAST_LEGON_POINT = { lat: 5.6393, lng: -0.1625 };
 const MADINA_POINT = { lat: 5.676, lng: -0.166 };
 /** Shows about 20 km across. */
 const CITY_PIXELS_PER_DEGREE = 2000;

@@ -1,14 +1,9 @@
 import type { Vendor } from '@/store/api';
 
 import { expect, test } from './harness/index.ts';
-import {
-  choosePhoto,
-  fillField,
-  pressButton,
-  requestAccountDeletion,
-  signIn,
-} from './support/account.ts';
-import { pickLocation } from './support/map.ts';
+import { choosePhoto, requestAccountDeletion, signIn } from './support/account.ts';
+import { fillField, pressButton } from './support/controls.ts';
+import { EAST_LEGON_POINT, pickLocation } from './support/map.ts';
 
 test('a confirmed name change returns the vendor to pending', async ({
   page,
@@ -29,7 +24,7 @@ test('moving the pickup keeps the approval', async ({ page, createVendor, openAp
   const vendor = await createVendor();
   await openApp(vendor, '/profile');
   await pressButton(page, /Pickup location/);
-  await pickLocation(page, { lat: 5.6393, lng: -0.1625 });
+  await pickLocation(page, EAST_LEGON_POINT);
 
   await pressButton(page, 'Save changes');
 

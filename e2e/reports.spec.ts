@@ -4,13 +4,8 @@ import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { expect, test } from './harness/index.ts';
-import {
-  finishStops,
-  getAccraMidnight,
-  getBatchCards,
-  pressChip,
-  submitBatchAt,
-} from './support/history.ts';
+import { pressButton } from './support/controls.ts';
+import { finishStops, getAccraMidnight, getBatchCards, submitBatchAt } from './support/history.ts';
 import { Rider } from './support/rider.ts';
 
 /** The preview downloads the file that a phone shares. */
@@ -117,13 +112,13 @@ for (const [timezoneId, phoneTime, expectedDate] of [
       const monthStart = expectedDate.replace(/\d\d$/, '01');
       const request = page.waitForRequest(`**/reports/cod?from=${monthStart}&to=${expectedDate}`);
 
-      await pressChip(page, 'This month');
+      await pressButton(page, 'This month');
 
       expect((await (await request).response())?.status()).toBe(200);
     });
 
     test('the calendar ends on the date in Accra', async ({ page }) => {
-      await pressChip(page, 'Choose dates');
+      await pressButton(page, 'Choose dates');
       const request = page.waitForRequest(`**/reports/cod?from=${expectedDate}&to=${expectedDate}`);
 
       await page

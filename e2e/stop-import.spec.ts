@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
 import writeXlsxFile from 'write-excel-file/node';
 
 import { expect, test } from './harness/index.ts';
-import { fillField, pressButton } from './support/account.ts';
+import { fillField, pressButton, startCountingTaps } from './support/controls.ts';
 import { listBatches } from './support/editor.ts';
 import { createChatLines, openListFile, pasteIntoNewBatch } from './support/stopImport.ts';
-
-/** Counts the taps that the page receives, whichever helper sends them. */
-async function startCountingTaps(page: Page) {
-  let tapCount = 0;
-  await page.exposeFunction('recordTap', () => (tapCount += 1));
-  await page.evaluate("document.addEventListener('pointerdown', () => recordTap(), true)");
-  return () => tapCount;
-}
 
 test('a 20-stop list goes from the clipboard to a submitted batch in at most 6 taps', async ({
   page,

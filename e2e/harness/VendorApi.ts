@@ -11,6 +11,10 @@ export interface BatchOptions {
   note?: string;
 }
 
+export function createEmail(): string {
+  return `vendor-${randomUUID().slice(0, 8)}@example.com`;
+}
+
 /** Sends a JSON request to the real API, and throws on an error status. */
 export async function requestApi<T>(
   method: string,
@@ -40,10 +44,7 @@ export class VendorApi {
   ) {}
 
   static async signUp(): Promise<VendorApi> {
-    const body = {
-      email: `vendor-${randomUUID().slice(0, 8)}@example.com`,
-      password: randomUUID(),
-    };
+    const body = { email: createEmail(), password: randomUUID() };
     const session = await requestApi<Session>('POST', '/auth/signup', { body });
     return new VendorApi(body.email, body.password, session);
   }

@@ -1,5 +1,6 @@
 import { expect, test } from '../harness/index.ts';
-import { fillField, pressButton, signIn } from '../support/account.ts';
+import { signIn } from '../support/account.ts';
+import { fillField, pressButton } from '../support/controls.ts';
 
 test('sign in', async ({ page, network, capture }) => {
   await page.goto('/sign-in');

@@ -1,6 +1,6 @@
 import { setApproval } from '../../server/src/modules/vendors/service.ts';
 import { expect, test } from '../harness/index.ts';
-import { fillField, pressButton } from '../support/account.ts';
+import { fillField, pressButton } from '../support/controls.ts';
 import {
   addStop,
   chooseMenuAction,

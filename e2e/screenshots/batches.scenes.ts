@@ -1,9 +1,9 @@
 import { expect, test } from '../harness/index.ts';
+import { pressButton } from '../support/controls.ts';
 import {
   addSampleHistory,
   createLargeBatch,
   getBatchCards,
-  pressChip,
   searchBatches,
 } from '../support/history.ts';
 
@@ -15,12 +15,12 @@ test('filled', async ({ page, createVendor, operator, openApp, capture }) => {
   await expect(getBatchCards(page, 'batches').first()).toBeVisible();
   await capture('list');
 
-  await pressChip(page, 'Yesterday');
-  await pressChip(page, 'Assigned');
+  await pressButton(page, 'Yesterday');
+  await pressButton(page, 'Assigned');
   await expect(page.getByText('No batches with this status')).toBeVisible();
   await capture('empty-filter');
 
-  await pressChip(page, 'Show all batches');
+  await pressButton(page, 'Show all batches');
   await searchBatches(page, 'Zzyzx');
   await expect(page.getByText('Nothing matches')).toBeVisible();
   await capture('empty-search');
@@ -45,7 +45,7 @@ test('empty, and a draft made offline', async ({
 
   await page.getByRole('button', { name: 'Create a batch' }).click();
   await page.getByRole('button', { name: 'Save draft' }).click();
-  await pressChip(page, 'Today');
+  await pressButton(page, 'Today');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('phone-draft');
 });

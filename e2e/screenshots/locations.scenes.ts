@@ -1,7 +1,6 @@
 import { expect, test } from '../harness/index.ts';
-import { getPicker, getSearchBox, openStopPicker } from '../support/map.ts';
+import { EAST_LEGON_POINT, getPicker, getSearchBox, openStopPicker } from '../support/map.ts';
 
-const EAST_LEGON_POINT = { lat: 5.6393, lng: -0.1625 };
 const LONG_ADDRESS =
   'Third house after the Presbyterian Church of Ghana, Ascension Congregation, behind the yellow kiosk, North Legon';
 

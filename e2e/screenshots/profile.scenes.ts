@@ -1,11 +1,6 @@
 import { expect, test, VendorApi } from '../harness/index.ts';
-import {
-  choosePhoto,
-  fillField,
-  fillProfile,
-  pressButton,
-  requestAccountDeletion,
-} from '../support/account.ts';
+import { choosePhoto, fillProfile, requestAccountDeletion } from '../support/account.ts';
+import { fillField, pressButton } from '../support/controls.ts';
 
 test('setup', async ({ page, openApp, capture }) => {
   await openApp(await VendorApi.signUp(), '/profile-setup');

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../harness/index.ts';
+import { pressButton } from '../support/controls.ts';
 import {
   addSampleHistory,
   createLargeBatch,
   finishStops,
   getAccraMidnight,
-  pressChip,
   scrollToTop,
   submitBatchAt,
 } from '../support/history.ts';
@@ -41,7 +41,7 @@ test('filled', async ({ page, createVendor, operator, openApp, network, capture 
 
 test('date picker', async ({ page, createVendor, openApp, capture }) => {
   await openApp(await createVendor(), '/reports/cash');
-  await pressChip(page, 'Choose dates');
+  await pressButton(page, 'Choose dates');
   await page.getByRole('button', { name: 'Previous month' }).click();
   await page.getByRole('button', { name: /^\w{3} 9 / }).click();
   await page.getByRole('button', { name: /^\w{3} 18 / }).click();

@@ -1,7 +1,7 @@
 import writeXlsxFile from 'write-excel-file/node';
 
 import { expect, test } from '../harness/index.ts';
-import { fillField, pressButton } from '../support/account.ts';
+import { fillField, pressButton } from '../support/controls.ts';
 import { createChatLines, openListFile, pasteIntoNewBatch } from '../support/stopImport.ts';
 
 const MIXED_LINES = [

@@ -1,23 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { REPOSITORY_ROOT } from '../harness/settings.ts';
+import { fillField, pressButton } from './controls.ts';
 import { pickLocation } from './map.ts';
-
-export function createEmail(): string {
-  return `vendor-${randomUUID().slice(0, 8)}@example.com`;
-}
-
-/** Earlier screens of a stack stay in the page, hidden, with their own fields. */
-export async function fillField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function signIn(page: Page, email: string, password: string): Promise<void> {
   await fillField(page, 'Email', email);

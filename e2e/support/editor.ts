@@ -4,7 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { Batch, BatchPage } from '@/store/api';
 
 import type { VendorApi } from '../harness/index.ts';
-import { fillField, pressButton } from './account.ts';
+import { fillField, pressButton } from './controls.ts';
 import { pickLocation } from './map.ts';
 
 /** Exactly 5 km north of the sample pickup. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import type { Batch, StopInput, StopList } from '@/store/api';
+import type { Batch, StopInput } from '@/store/api';
 
 import { addHistory } from '../../dev/server/seed-history.ts';
 import type { ServiceContext } from '../../server/src/dependencies.ts';
@@ -17,6 +17,7 @@ import { buildStopInputs, PICKUP } from '../harness/sampleStops.ts';
 import { MEDIA_DIRECTORY } from '../harness/settings.ts';
 import type { VendorApi } from '../harness/VendorApi.ts';
 import { Rider } from './rider.ts';
+import { fetchStops } from './tracking.ts';
 
 /** The amount that the hero collects, or why the stop fails. */
 export type StopOutcome = number | FailureReason;
@@ -52,7 +53,7 @@ export async function finishStops(
   outcomes: StopOutcome[],
 ): Promise<void> {
   await rider.assignBatch(vendor, batch);
-  const { items: stops } = await vendor.request<StopList>('GET', `/batches/${batch.id}/stops`);
+  const stops = await fetchStops(vendor, batch);
   for (const [index, { id }] of stops.entries()) {
     const outcome = outcomes[index];
     if (outcome === undefined) return;
@@ -66,10 +67,6 @@ export async function finishStops(
 /** Both tabs stay mounted, so rows are looked up within one screen. */
 export function getBatchCards(page: Page, screen: 'dashboard' | 'batches'): Locator {
   return page.getByTestId(screen).getByTestId('batch-card');
-}
-
-export function pressChip(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function searchBatches(page: Page, query: string): Promise<void> {

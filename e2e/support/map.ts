@@ -2,7 +2,9 @@ import type { Point } from '@domain/geo';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Pixel, Viewport } from '../../dev/stand-ins/map/viewport.ts';
-import { pressButton } from './account.ts';
+import { pressButton } from './controls.ts';
+
+export const EAST_LEGON_POINT = { lat: 5.6393, lng: -0.1625 };
 
 /** About 1 m per pixel. */
 const DEFAULT_PIXELS_PER_DEGREE = 100_000;

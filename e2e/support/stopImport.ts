@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './account.ts';
+import { pressButton } from './controls.ts';
 
 const AREAS = [
   'Cantonments',
