@@ -71,10 +71,12 @@ export const ACCRA_LANDMARKS: PlaceTable = {
   ],
   airport: [['Kotoka International Airport', 5.606, -0.171]],
   junction: [
+    ['Adenta Barrier', 5.708, -0.167],
     ['Ako Adjei Interchange', 5.571, -0.191],
     ['American House', 5.642, -0.151],
     ['Atomic Junction', 5.668, -0.177],
     ['Danquah Circle', 5.568, -0.181],
+    ['Dansoman Roundabout', 5.55, -0.265],
     ['Darkuman Junction', 5.576, -0.254],
     ['Dome Pillar 2', 5.649, -0.224],
     ['Dzorwulu Junction', 5.616, -0.196],
@@ -92,6 +94,7 @@ export const ACCRA_LANDMARKS: PlaceTable = {
   station: [
     ['Achimota New Station', 5.622, -0.228],
     ['Circle Neoplan Station', 5.572, -0.218],
+    ['Dansoman Last Stop', 5.533, -0.272],
     ['Kaneshie Station', 5.566, -0.235],
     ['Madina Station', 5.678, -0.167],
     ['Tema Station', 5.549, -0.201],

@@ -27,6 +27,7 @@ export const KUMASI_PLACES: PlaceTable = {
     ['Chirapatre', 6.653, -1.578],
     ['Daban', 6.643, -1.62],
     ['Danyame', 6.682, -1.63],
+    ['Deduako', 6.657, -1.545],
     ['Dichemso', 6.712, -1.607],
     ['Emena', 6.672, -1.54],
     ['Fante New Town', 6.693, -1.614],

@@ -66,6 +66,9 @@ const CENTER_PATTERNS = [
 /** The centre of a route's map is halfway along the route, not at its destination. */
 const DIRECTIONS_LINK = /\/maps\/dir\/|[?&](?:destination|daddr)=/i;
 
+/** A list of search results is centred on wherever the sender was looking. */
+const SEARCH_LINK = /\/maps\/search\/[^/?@]/i;
+
 /** Unlike a single `decodeURIComponent` call, this tolerates a link that was cut short. */
 function decodeLink(link: string): string {
   return link.replace(/(?:%[\da-f]{2})+/gi, (escapes) => {
@@ -103,6 +106,7 @@ function findPinInText(link: string, cityCenter: Point): Point | null {
 function findLinkPoint(link: string, cityCenter: Point): Point | null {
   const pin = findCapturedPoint(link, PIN_PATTERNS) ?? findPinInText(link, cityCenter);
   if (pin) return pin;
+  if (SEARCH_LINK.test(link)) return null;
   if (!DIRECTIONS_LINK.test(link)) return findCapturedPoint(link, CENTER_PATTERNS);
   const waypoint = LAST_WAYPOINT.exec(link);
   return waypoint && createValidPoint(Number(waypoint[2]), Number(waypoint[1]));

@@ -104,6 +104,7 @@ describe('parseLocationText', () => {
     'https://maps.google.com/?q=Accra+Mall',
     'https://www.google.com/maps/dir/5.55,-0.2/Accra+Mall/@5.6,-0.19,14z',
     'geo:0,0?q=Accra+Mall',
+    'https://www.google.com/maps/search/pharmacy/@5.55,-0.2,12z',
   ])('reports that %s holds no coordinates', (text) => {
     expect(parseLocationText(text, ACCRA)).toEqual({ kind: 'link_without_coordinates' });
   });

@@ -52,6 +52,13 @@ const CITY_EXTENTS = new Map<string, CityExtent>([
   ['takoradi', { lat: 4.91, lng: -1.76, radiusKm: 25 }],
   ['tamale', { lat: 9.4, lng: -0.84, radiusKm: 30 }],
   ['capecoast', { lat: 5.12, lng: -1.26, radiusKm: 20 }],
+  ['koforidua', { lat: 6.09, lng: -0.26, radiusKm: 15 }],
+  ['sunyani', { lat: 7.34, lng: -2.33, radiusKm: 15 }],
+  ['obuasi', { lat: 6.2, lng: -1.67, radiusKm: 15 }],
+  ['techiman', { lat: 7.59, lng: -1.94, radiusKm: 15 }],
+  ['tarkwa', { lat: 5.3, lng: -1.99, radiusKm: 15 }],
+  ['winneba', { lat: 5.35, lng: -0.62, radiusKm: 10 }],
+  ['bolgatanga', { lat: 10.79, lng: -0.85, radiusKm: 15 }],
 ]);
 
 const SEGMENT_SEPARATOR = /[,;:()|/\n]|\s[-–—]\s/;
@@ -142,6 +149,9 @@ function isWholeName(mention: Mention, address: AddressWord[], phrases: Phrase[]
   // "Kasoa Road" leads to Kasoa and need not be in it.
   if (ROAD_WORDS.has(nextWord)) return false;
   if (QUALIFIER_WORDS.has(previousWord) || QUALIFIER_WORDS.has(nextWord)) return false;
+  // "Lakeside Community 8" is not Tema's Community 8.
+  const isNumberedName = mention.words[0] === 'community';
+  if (isNumberedName && previousWord !== '' && isDistinctiveWord(previousWord)) return false;
   // Any word may adjoin "Madina", but "Klagon New Town" is not the place called New Town.
   if (isNeighbourhoodMention(mention) && !mention.words.every(isCommonWord)) return true;
 

@@ -29,6 +29,7 @@ const ALIASES_BY_NAME: Record<string, string[]> = {
   Bubuashie: ['Bubiashie'],
   Cantonments: ['Cantonment'],
   Chirapatre: ['Kyirapatere'],
+  Dzorwulu: ['Jowulu', 'Djorwulu'],
   'Ghana Institute of Management and Public Administration': ['GIMPA'],
   'Ghana International School': ['GIS'],
   Gyinyase: ['Gyenyasi'],
@@ -77,7 +78,8 @@ const ALIASES_BY_NAME: Record<string, string[]> = {
   'Tema Senior High School': ['Temasco', 'Tema Secondary School'],
   'Tetteh Quarshie Interchange': ['Tetteh Quarshie'],
   'Trade Fair Centre': ['Trade Fair'],
-  'University of Ghana': ['UG', 'Legon Campus', 'Legon University'],
+  'Trasacco Valley': ['Trasacco', 'Trassaco'],
+  'University of Ghana': ['UG', 'Legon', 'Legon Campus', 'Legon University'],
   'University of Ghana Medical Centre': ['UGMC', 'University of Ghana Medical Centre Limited'],
   'University of Professional Studies': ['UPSA', 'University of Professional Studies, Accra'],
   'University of Professional Studies, Accra': ['UPSA', 'University of Professional Studies'],
@@ -93,7 +95,9 @@ const TEMA_COMMUNITY_KEY = /^(?:tema)?community(\d+)$/;
 export function getAliases(nameKey: string): readonly string[] {
   const communityNumber = TEMA_COMMUNITY_KEY.exec(nameKey)?.[1];
   if (communityNumber) {
-    return ['Community', 'Tema Community', 'Tema C'].map((name) => `${name} ${communityNumber}`);
+    return ['Community', 'Tema Community', 'Tema C', 'C'].map(
+      (name) => `${name} ${communityNumber}`,
+    );
   }
   return ALIASES_BY_KEY.get(nameKey) ?? [];
 }

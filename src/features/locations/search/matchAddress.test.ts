@@ -116,6 +116,14 @@ describe('matchAddress', () => {
     });
   });
 
+  it('does not choose a numbered community that follows an unknown name', () => {
+    expect(matchAddress(index, 'Lakeside Community 2').kind).toBe('ambiguous');
+  });
+
+  it('does not match a neighbourhood when the address names a distant city', () => {
+    expect(matchAddress(index, 'Sunyani Zongo')).toEqual({ kind: 'none' });
+  });
+
   it('offers a misspelt neighbourhood without choosing it', () => {
     expect(matchAddress(index, 'Est Legon')).toEqual({
       kind: 'ambiguous',

@@ -38,6 +38,7 @@ describe('searchPlaces', () => {
     ['KNUST', 'Kwame Nkrumah University of Science and Technology'],
     ['Circle', 'Kwame Nkrumah Circle'],
     ['37', '37 Military Hospital'],
+    ['C25', 'Community 25'],
   ])('finds a server place by the short name %s', (query, name) => {
     const index = createPlaceIndex([
       createPlace(`${query} Pharmacy`, 'pharmacy'),
