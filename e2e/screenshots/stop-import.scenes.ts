@@ -74,6 +74,19 @@ test('problems', async ({ page, createVendor, openApp, capture }) => {
   await capture('short-link');
 });
 
+test('cancelled order', async ({ page, createVendor, openApp, capture }) => {
+  await openApp(await createVendor());
+  await pasteIntoNewBatch(page, [
+    'Ama Owusu, 0240000301, Cantonments, GH₵120, cancelled',
+    'Kwame Boateng, 0550000302, Accra Mall, 80gh, will pay later',
+  ]);
+  await expect(page.getByText('This order looks cancelled')).toBeVisible();
+  await capture('cancelled-order');
+
+  await pressButton(page, 'Fix, Line 1');
+  await capture('cancelled-order-sheet');
+});
+
 test('long values', async ({ page, createVendor, openApp, capture }) => {
   const name = 'Nana Akosua Afriyie Frimpomaa Opoku-Agyemang Boateng-Mensah';
   const address = 'East Legon, behind the second filling station after the blue gate, top floor';

@@ -118,6 +118,7 @@ export const stopImport = {
     move: 'Move pin',
   },
   problem: {
+    order_cancelled: 'This order looks cancelled',
     extra_cells: 'This row has more cells than the headings',
     phone_missing: 'There’s no phone number',
     phone_invalid: 'This isn’t a Ghana phone number',
@@ -149,6 +150,7 @@ export const stopImport = {
   edit: {
     sourceText: 'As it was written',
     twoOrdersHint: 'Keep one order here, then add the other with “Add stop”.',
+    cancelledHint: 'Remove it, or save it if it should still go out.',
     extraCellsHint: 'A comma may have split a value. Check each field, then save.',
     name: 'Recipient name',
     nameRequired: 'Enter the recipient’s name.',

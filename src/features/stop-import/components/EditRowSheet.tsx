@@ -16,6 +16,17 @@ import { RowFields } from './RowFields';
 import { RowPinPicker } from './RowPinPicker';
 import type { RowSheetProps } from './rowSheetProps';
 
+/** The problems that no single field can show. */
+const HINT_KEYS = {
+  order_cancelled: 'edit.cancelledHint',
+  extra_cells: 'edit.extraCellsHint',
+  phone_multiple: 'edit.twoOrdersHint',
+} as const;
+
+function isRowProblem(error: string): error is keyof typeof HINT_KEYS {
+  return error in HINT_KEYS;
+}
+
 export function EditRowSheet({
   reviewedRow,
   context,
@@ -36,10 +47,7 @@ export function EditRowSheet({
   const pin = getPin(previewRow);
   const price = pin && context.pricePin(pin);
   const hasChanges = form.formState.isDirty || chosenPin !== row.pin;
-  // No field can show these two problems.
-  const rowProblem = row.validationErrors.find(
-    (error) => error === 'extra_cells' || error === 'phone_multiple',
-  );
+  const rowProblem = row.validationErrors.find(isRowProblem);
 
   const saveRow = form.handleSubmit(() => {
     onClose();
@@ -73,9 +81,7 @@ export function EditRowSheet({
           <Notice
             tone="warning"
             title={describeProblem(t, reviewedRow, rowProblem)}
-            message={t(
-              rowProblem === 'phone_multiple' ? 'edit.twoOrdersHint' : 'edit.extraCellsHint',
-            )}
+            message={t(HINT_KEYS[rowProblem])}
           />
         )}
         {row.sourceText ? (

@@ -54,6 +54,18 @@ it("reads a formula's result without its floating-point error", async () => {
   expect(await readRows(bytes)).toMatchObject([{ codAmount: 0.3, validationErrors: [] }]);
 });
 
+it('reads a cell that holds a time of day as that time', async () => {
+  const timeCell = { value: 14.5 / 24, format: 'h:mm AM/PM' };
+  const rows = [
+    [...HEADER, 'Time'],
+    ['Ama', '0240000301', 'Osu', 5, timeCell],
+  ];
+
+  expect(await readRows(await createWorkbook({ Orders: rows }))).toMatchObject([
+    { instructions: '14:30' },
+  ]);
+});
+
 it("numbers a workbook's rows as the spreadsheet does", async () => {
   const rows = [['Friday'], [], HEADER, [], ['Ama', '0240000301', 'Osu', 5]];
 

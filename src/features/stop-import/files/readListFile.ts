@@ -35,8 +35,17 @@ function hasSignature(bytes: Uint8Array, signature: readonly number[]): boolean 
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
+/** A spreadsheet stores a time of day as a date in 1899. */
+function formatDateCell(date: Date): string {
+  if (Number.isNaN(date.getTime())) return '';
+  // The stored fraction of a day may fall a millisecond short of the minute.
+  const [day = '', time = ''] = new Date(date.getTime() + 1).toISOString().slice(0, 16).split('T');
+  if (day < '1900') return time;
+  return time === '00:00' ? day : `${day} ${time}`;
+}
+
 function formatCell(value: CellValue | null): string {
-  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  if (value instanceof Date) return formatDateCell(value);
   if (typeof value === 'number')
     return String(Number(value.toPrecision(EXCEL_SIGNIFICANT_DIGIT_COUNT)));
   return normalizeListText(String(value ?? ''));

@@ -1,7 +1,7 @@
 import { trimPunctuation } from './cleanText';
 import { AMOUNT_KINDS, filterTokens, hasToken } from './tokens';
 import type { StopRecord, Token } from './types';
-import { findAddressStart, getAddressScore } from './vocabulary';
+import { findAddressStart, getAddressScore, startsWithStreet } from './vocabulary';
 
 /** How much the rest of the list counts against a row's own words, since lists keep one order. */
 const LIST_SCORE_WEIGHT = 1.5;
@@ -36,6 +36,17 @@ function attachAddressNumbers(tokens: readonly Token[]): Token[] {
     else result.push(token);
   }
   return result;
+}
+
+/** Beside a marked amount, the 14 in "14, Lagos Avenue" is the house. */
+function markHouseNumbers(tokens: readonly Token[]): Token[] {
+  const hasMarkedAmount = hasToken(tokens, 'amount', 'due', 'paid');
+  return tokens.map((token, index) => {
+    const next = tokens[index + 1];
+    const isBeforeStreet = next?.kind === 'text' && startsWithStreet(next.text);
+    const isHouseNumber = hasMarkedAmount && token.kind === 'number' && isBeforeStreet;
+    return isHouseNumber ? { ...token, kind: 'address' } : token;
+  });
 }
 
 /** In "Ama, 024…, Osu, 50, Birthday gift" the words after the amount are the item. */
@@ -85,7 +96,7 @@ export function assignIdentity(
   positionScores: readonly number[],
   hasSenderName: boolean,
 ): Token[] {
-  const tokens = markTrailingItems(attachAddressNumbers(recordTokens));
+  const tokens = markTrailingItems(markHouseNumbers(attachAddressNumbers(recordTokens)));
   const texts = filterTokens(tokens, 'text');
   const needsName = !hasToken(tokens, 'name');
   if (needsName && texts.length === 1 && !hasToken(tokens, 'address')) {

@@ -6,7 +6,7 @@ import { assignIdentity, scoreTextPositions } from './assignIdentity';
 import { truncateText } from './cleanText';
 import { containsPhone, isRoundedPhone, restorePhoneNumber } from './phones';
 import { readCod } from './readCod';
-import { filterTokens, joinTokens } from './tokens';
+import { filterTokens, hasToken, joinTokens } from './tokens';
 import type { ParsedStopRow, StopRecord, Token, TokenKind } from './types';
 
 function joinField(tokens: readonly Token[], kind: TokenKind, separator = ', '): string {
@@ -71,6 +71,7 @@ function buildRow(record: StopRecord, sender: string, positionScores: number[]):
     validationErrors: [],
   };
   const validationErrors = [
+    hasToken(tokens, 'cancelled') ? ('order_cancelled' as const) : null,
     record.hasExtraCells ? ('extra_cells' as const) : null,
     hasSeparatedPhones(record) ? ('phone_multiple' as const) : getPhoneError(phoneText),
     codError,

@@ -1,5 +1,5 @@
 import { collapseWhitespace, MAX_LINE_LENGTH, trimPunctuation, truncateText } from './cleanText';
-import { isNoiseLine, isTotalLine, removeGreeting } from './noise';
+import { isDeliveryFeeLine, isNoiseLine, isTotalLine, removeGreeting } from './noise';
 import { containsPhone } from './phones';
 import { isDanglingLabel, tokenizeLine } from './tokenizeLine';
 import type { Token } from './types';
@@ -30,7 +30,9 @@ const LIST_NUMBER =
   /^(?:\d{1,4}(?:\.(?!\d)|\.(?=0\d{9})|\)|:(?!\d)| ?[-–](?= |[a-z]))|\(\d{1,4}\)|#\d{1,4}\b|(?:\d\u20e3)+|🔟|(?:order|stop|delivery|customer|drop) ?(?:no\.? ?|#)?\d{1,4}(?:[.:)]| -|$))[ .:-]*/i;
 const BULLET = /^(?:[•·>~*]+|[-–—]+(?!\d{1,5}$)) ?/;
 const HORIZONTAL_RULE = /^[-–—_=*.~•]{3,}$/;
-const TEXT_FORMATTING = /\*|```|(?<![^ ])_|_(?![^ :,])/g;
+/** WhatsApp's strikethrough, around most of a line. */
+const STRUCK_THROUGH = /^.{0,6}~[^~]{10,}~$/;
+const TEXT_FORMATTING = /\*|```|~$|(?<=^.{0,6})~(?=.*~$)|(?<![^ ])_|_(?![^ :,])/g;
 /** Symbols, dingbats and, by their surrogate pairs, the emoji planes. */
 const EMOJI = /(?:[\u2190-\u2bff]|[\ud83c-\ud83e][\udc00-\udfff])+/g;
 const EMOJI_LABELS: [RegExp, string][] = [
@@ -49,6 +51,12 @@ function replaceEmoji(text: string): string {
     withoutBullet,
   );
   return collapseWhitespace(labelled.replace(EMOJI, ' | ')).replace(/^[| ]+/, '');
+}
+
+function readLineMarks(text: string): Token[] {
+  if (STRUCK_THROUGH.test(text)) return [{ kind: 'cancelled', text }];
+  // A cross may negate "Paid" as well as the whole order.
+  return text.includes('❌') ? [{ kind: 'unclearPayment', text: '❌' }] : [];
 }
 
 function cleanLine(rawLine: string): string {
@@ -84,7 +92,10 @@ export function* readChatLines(lines: readonly string[]): Generator<ChatLine> {
     if (isBlank) continue;
 
     const withoutBullet = text.replace(TEXT_FORMATTING, '').trim().replace(BULLET, '');
-    const withoutNumber = removeListNumber(withoutBullet, nextItemNumber);
+    // "Delivery 2" heads the second order, whereas "Delivery 30" inside an order is a fee.
+    const isFee: boolean =
+      boundary === 'none' && isDeliveryFeeLine(text) && !text.endsWith(` ${nextItemNumber}`);
+    const withoutNumber = isFee ? text : removeListNumber(withoutBullet, nextItemNumber);
     const content = removeGreeting(replaceEmoji(withoutNumber));
     const isLabelValue = danglingLabel !== '' && !content.includes(':') && !containsPhone(content);
     // "Items:" labels every entry of the list under it, but only in the middle of an order.
@@ -107,6 +118,7 @@ export function* readChatLines(lines: readonly string[]): Generator<ChatLine> {
         : tokenizeLine(isLabelValue ? `${danglingLabel} ${content}` : content);
     if (!isListedValue) danglingLabel = '';
     if (tokens.length === 0) continue;
+    tokens.push(...readLineMarks(text));
 
     yield { lineNumber: index + 1, text, tokens, sender, boundary, isTotal: isTotalLine(content) };
     boundary = 'none';

@@ -1,3 +1,4 @@
+import { applyAreaHeadings } from './areaHeadings';
 import { readChatLines, type ChatLine } from './chatLines';
 import { AMOUNT_KINDS, filterTokens, hasToken } from './tokens';
 import type { StopRecord, Token, TokenKind } from './types';
@@ -149,7 +150,7 @@ function createRecord(group: Group): StopRecord {
 
 export function* readChatRecords(lines: readonly string[]): Generator<StopRecord> {
   let group: Group | null = null;
-  for (const next of splitParagraphs(readChatLines(lines))) {
+  for (const next of splitParagraphs(applyAreaHeadings(readChatLines(lines)))) {
     if (group && next.every((line) => line.isTotal)) {
       // A total that stands apart sums the list, unless the last stop has no amount: then it may
       // be that stop's, and the vendor decides.

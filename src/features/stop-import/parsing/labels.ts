@@ -16,6 +16,8 @@ export type LabelKind =
   | 'item'
   | 'quantity'
   | 'instructions'
+  /** A detail of the sender, the pickup or the rider, or a number for payments. */
+  | 'otherParty'
   | 'ignored';
 
 const LABELS_BY_KIND: Record<LabelKind, string> = {
@@ -46,6 +48,7 @@ const LABELS_BY_KIND: Record<LabelKind, string> = {
     'ordering|package|parcel|food|meal|goods',
   quantity: 'qty|quantity|pcs|pieces|no of item',
   instructions: 'note|instruction|remark|comment|nb|n b|ps|message|time',
+  otherParty: 'momo number|momo no|momo name',
   ignored:
     's n|sn|serial|id|order id|order no|order number|ref|invoice|invoice no|date|timestamp|email',
 };
@@ -59,6 +62,7 @@ const LABEL_KINDS = new Map(
 const PERSON_WORDS = /\b(?:customer|client|recipient|receiver|buyer|consignee|cust)s?\b/g;
 const FILLER_WORDS =
   /\b(?:delivery|shipping|full|your|my|the|what|is|are|you|should|we|special|additional|extra|nearest|exact|active|other|alt|alternative|details|info|of|in|s|ghs|ghc|gh|cedis|\d+)\b/g;
+const OTHER_PARTY_PREFIX = /^ *(?:sender|pick ?up|rider|driver|vendor|seller)s?\b/;
 const NUMBER_SUFFIX = / (?:no|number|num)$/;
 const MAX_LABEL_LENGTH = 50;
 
@@ -82,6 +86,10 @@ export function classifyLabel(text: string): LabelKind | null {
     .toLowerCase()
     .replace(/[^a-z\d]+/g, ' ');
   const withoutFillers = words.replace(FILLER_WORDS, ' ');
+  if (OTHER_PARTY_PREFIX.test(withoutFillers)) {
+    const detail = withoutFillers.replace(OTHER_PARTY_PREFIX, '');
+    return detail.trim() === '' || findLabelKind(detail) ? 'otherParty' : null;
+  }
   const subject = withoutFillers.replace(PERSON_WORDS, ' ');
   if (subject.trim() === '' && subject !== withoutFillers) return 'name';
   return findLabelKind(words) ?? findLabelKind(subject) ?? null;

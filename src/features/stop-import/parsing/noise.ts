@@ -40,10 +40,14 @@ function isColumnHeading(line: string): boolean {
   return labels.length >= 3 && labels.every((label) => classifyLabel(label) !== null);
 }
 
+export function isDeliveryFeeLine(line: string): boolean {
+  return /^delivery[ :=-]{1,3}\d{1,3}(?:\.\d\d)?$/i.test(line);
+}
+
 /** True for greetings, titles, dates and the chat app's own notices, which hold no stop. */
 export function isNoiseLine(line: string): boolean {
   if (SYSTEM_MESSAGE.test(line) || DATE.test(line)) return true;
-  if (containsPhone(line)) return false;
+  if (containsPhone(line) || isDeliveryFeeLine(line)) return false;
   return (
     hasOnlyNoiseWords(line) || TITLE.test(line) || QUESTION.test(line) || isColumnHeading(line)
   );

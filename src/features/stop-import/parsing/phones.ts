@@ -11,7 +11,8 @@ const DIGIT_GROUPINGS = ['9', '234', '333', '27', '36', '243', '54', '12222', '2
 const NATIONAL_NUMBER = DIGIT_GROUPINGS.map((grouping) =>
   Array.from(grouping, (digitCount) => `\\d{${digitCount}}`).join('\\)?[ .-]'),
 ).join('|');
-const PREFIX = '(?:\\(?(?:\\+ ?|00)?233\\)?[ .-]?(?:\\(0\\) ?|0)?|\\(?0)';
+/** A leading letter O is a mistyped zero. */
+const PREFIX = '(?:\\(?(?:\\+ ?|00)?233\\)?[ .-]?(?:\\(0\\) ?|0)?|\\(?0|\\b[Oo])';
 const NOT_INSIDE_NUMBER = '(?<![\\d+]|\\d\\.)';
 
 const COMPLETE_PHONE = new RegExp(
@@ -23,7 +24,8 @@ const DAMAGED_PHONE = new RegExp(
     '\\+\\d{1,3}(?:[ -]\\d{2,9}){1,4}|0[2-5]\\d{1,2}(?:[ -]\\d{2,7}){2}|0[2-5]\\d{1,2}[ -]\\d{4,8})',
   'gi',
 );
-const PHONE_CUE = /(?:^|[ ,])(?:call(?: me)?(?: on)?|tel|phone|contact|whatsapp|or|and|&)\.? ?$/i;
+const PHONE_CUE =
+  /(?:^|[ ,])(?:call(?: me| her| him)?(?: on)?|(?:her|his) (?:number|contact) is|tel|phone|contact|whatsapp|or|and|&)\.? ?$/i;
 const SCIENTIFIC_NOTATION = /^(\d)[.,](\d+)E\+?(\d+)$/i;
 
 export function extractPhones(tokens: readonly Token[]): Token[] {
@@ -53,7 +55,9 @@ export function isRoundedPhone(text: string): boolean {
 /** Normalizes `text` after restoring the "0" or "+" that a spreadsheet removes from a number. */
 export function restorePhoneNumber(text: string): string | null {
   if (isRoundedPhone(text)) return null;
-  const digits = removePhoneSeparators(expandScientificNotation(text).replace(/\.0$/, ''));
+  const digits = removePhoneSeparators(
+    expandScientificNotation(text).replace(/\.0$/, '').replace(/^o/i, '0'),
+  );
   // 9 digits that start with the country code are more likely cut short than missing their 0.
   if (/^(?:00)?233/.test(digits)) return normalizePhoneNumber(digits.replace(/^(?:00)?/, '+'));
   return normalizePhoneNumber(/^[1-9]\d{8}$/.test(digits) ? `0${digits}` : digits);

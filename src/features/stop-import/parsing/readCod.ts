@@ -3,9 +3,9 @@ import { parseCodAmount, sumAmounts } from '@domain/money';
 import type { CodStatus, RowErrorCode } from '@/store/slices/drafts/importRow';
 
 import { truncateText } from './cleanText';
-import { findMarkedAmount } from './payments';
+import { findMarkedAmount, mentionsPayment } from './payments';
 import { AMOUNT_KINDS, filterTokens, hasToken, joinTokens } from './tokens';
-import type { Token } from './types';
+import type { Token, TokenKind } from './types';
 import { expectsAddressNumber, startsWithStreet } from './vocabulary';
 
 export interface CodReading {
@@ -15,7 +15,12 @@ export interface CodReading {
   error: RowErrorCode | null;
 }
 
-const TRAILING_NUMBER = /(?:^|[ ,]-?|(?<=[a-z]{3})-)(\d+(?:[.,]\d+)*)\.?$/i;
+const TRAILING_NUMBER = /(?:^|[ ,]-?|(?<=[a-z]{3})[-:/])(\d+(?:[.,]\d+)*)\.?$/i;
+const BRACKETED_NUMBER = /[([](\d+(?:\.\d\d)?)[)\]]/;
+/** "Jollof 50" may state a price, whereas "size 42" and "before 12" do not. */
+const POSSIBLE_PRICE =
+  /(?<=[a-z])(?<!\b(?:size|x|no|by|at|before|after|till|until|around)) ([1-9]\d{1,3}(?:\.\d\d)?)$/i;
+const FREE_TEXT_KINDS: TokenKind[] = ['address', 'item', 'instructions'];
 
 function createReading(codStatus: CodStatus, codAmount = 0): CodReading {
   return { codAmount, codStatus, unclearAmountText: '', error: null };
@@ -39,15 +44,25 @@ function findUnclaimedNumber(addressPart: string): string | null {
   return isClaimed ? null : number;
 }
 
+function findPossiblePrice({ kind, text }: Token): string | undefined {
+  const match =
+    BRACKETED_NUMBER.exec(text) ?? (kind === 'address' ? null : POSSIBLE_PRICE.exec(text));
+  return match?.[1];
+}
+
 /** With no amount in a field of its own, looks for one inside the other fields. */
-function readMissingAmount(tokens: readonly Token[]): CodReading {
-  if (hasToken(tokens, 'unclearPayment')) return createAmbiguityError(tokens);
+function readMissingAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
+  // In a chat, a delivery fee that is the only figure may be what the hero collects.
+  const hasChatFee = !isTableRow && hasToken(tokens, 'fee');
+  if (hasChatFee || hasToken(tokens, 'unclearPayment')) return createAmbiguityError(tokens);
   if (hasToken(tokens, 'unpaid')) return createError('amount_missing', '');
   if (hasToken(tokens, 'paid')) return createReading('paid');
 
-  const freeText = joinTokens(filterTokens(tokens, 'address', 'item', 'instructions'), ' | ');
-  const markedAmount = findMarkedAmount(freeText);
-  if (markedAmount) return createError('amount_ambiguous', markedAmount);
+  const freeTexts = filterTokens(tokens, ...FREE_TEXT_KINDS);
+  const possibleAmount =
+    findMarkedAmount(joinTokens(freeTexts, ' | ')) ??
+    (isTableRow ? undefined : freeTexts.map(findPossiblePrice).find(Boolean));
+  if (possibleAmount) return createError('amount_ambiguous', possibleAmount);
 
   const addressParts = filterTokens(tokens, 'address');
   const number = addressParts.map(({ text }) => findUnclaimedNumber(text)).find(Boolean);
@@ -92,9 +107,9 @@ function selectAmountTokens(tokens: readonly Token[]): Token[] {
   return filterTokens(tokens, 'number', 'amount');
 }
 
-export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReading {
+function readAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
   const [token, ...competingTokens] = selectAmountTokens(tokens);
-  if (!token) return readMissingAmount(tokens);
+  if (!token) return readMissingAmount(tokens, isTableRow);
   if (competingTokens.length > 0) return createAmbiguityError(tokens);
 
   const amount = parseCodAmount(token.text);
@@ -112,4 +127,17 @@ export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReadi
     return createAmbiguityError(tokens);
   }
   return isPaid ? createReading('paid') : createReading('stated', amount);
+}
+
+/** Returns a remark such as "will pay later", which no phrase of `extractPayments` explains. */
+function findPaymentRemark(tokens: readonly Token[]): Token | undefined {
+  const isCollectionExplicit = hasToken(tokens, 'due', 'unpaid');
+  if (isCollectionExplicit || !hasToken(tokens, ...AMOUNT_KINDS, 'paid')) return undefined;
+  return filterTokens(tokens, ...FREE_TEXT_KINDS).find(({ text }) => mentionsPayment(text));
+}
+
+export function readCod(tokens: readonly Token[], isTableRow: boolean): CodReading {
+  const remark = findPaymentRemark(tokens);
+  if (remark) return createAmbiguityError([...tokens, { ...remark, kind: 'unclearPayment' }]);
+  return readAmount(tokens, isTableRow);
 }

@@ -18,6 +18,7 @@ const KEYWORDS: [RegExp, LabelKind][] = [
   [/\bcod\b|collect\b|cash|balance|\bdue\b/i, 'due'],
   [/total/i, 'total'],
   [/amount|price|charge/i, 'amount'],
+  [/payment|status/i, 'paymentStatus'],
   [/phone|mobile|whatsapp/i, 'phone'],
   [/address|location|landmark/i, 'address'],
   [/item|product/i, 'item'],
@@ -49,6 +50,14 @@ function isRedundantPriceColumn(columns: readonly Column[], column: Column): boo
   );
 }
 
+/** A web shop exports the payer's details beside the recipient's. */
+function isRedundantBillingColumn(columns: readonly Column[], column: Column): boolean {
+  const isBilling = ({ label }: Column): boolean => /billing/i.test(label);
+  return (
+    isBilling(column) && columns.some((other) => other.kind === column.kind && !isBilling(other))
+  );
+}
+
 /** Returns the columns that `cells` name, or null when `cells` is not a header row. */
 export function readHeader(cells: readonly string[]): Column[] | null {
   if (cells.some(containsPhone)) return null;
@@ -61,7 +70,9 @@ export function readHeader(cells: readonly string[]): Column[] | null {
     kind: kinds[index] ?? classifyByKeyword(label),
   }));
   return columns.map((column, index) =>
-    isRowNumberColumn(columns, index) || isRedundantPriceColumn(columns, column)
+    isRowNumberColumn(columns, index) ||
+    isRedundantPriceColumn(columns, column) ||
+    isRedundantBillingColumn(columns, column)
       ? { ...column, kind: 'ignored' }
       : column,
   );

@@ -1,57 +1,17 @@
-import type { LabelKind } from './labels';
 import { isNoiseLine, isTotalLine } from './noise';
 import { containsPhone } from './phones';
 import { cleanCell, type TableRow } from './splitTable';
-import { isPriceColumn, readHeader, type Column } from './tableHeader';
+import { readHeader, type Column } from './tableHeader';
 import { tokenizeLine } from './tokenizeLine';
+import { tokenizeRow } from './tokenizeRow';
 import { tokenizeCell } from './tokenizeText';
-import { tokenizeValue } from './tokenizeValue';
 import { filterTokens, hasToken } from './tokens';
-import type { StopRecord, Token, TokenKind } from './types';
+import type { StopRecord, Token } from './types';
 
 const HEADER_SEARCH_ROW_COUNT = 50;
+/** A rule, or what the unused rows of a template hold: an unticked checkbox or a failed lookup. */
+const BLANK_CELL = /^(?:[-:=_ ]*|false|#n\/a)$/i;
 const SERIAL_NUMBER = /^\d{1,4}\.?$/;
-
-/** What a column with an unknown header may supply when no known column does. */
-const FALLBACKS: [LabelKind[], TokenKind[]][] = [
-  [['name'], ['text']],
-  [['address', 'location'], ['text']],
-  [['phone'], ['phone']],
-  [
-    ['amount', 'total', 'due'],
-    ['amount', 'paid'],
-  ],
-  [['location', 'latitude'], ['location']],
-];
-
-/** Returns the cell, if any, that puts in doubt whether the row's amount is what to collect. */
-function findPaymentDoubt(tokens: readonly Token[], columns: readonly Column[]): string | null {
-  if (!hasToken(tokens, 'amount', 'total') || hasToken(tokens, 'due', 'paid')) return null;
-  const dueColumn = columns.find(({ kind }) => kind === 'due');
-  if (dueColumn && !hasToken(tokens, 'unpaid')) return `${dueColumn.label}: –`;
-  const [quantity] = filterTokens(tokens, 'quantity');
-  const mayBeUnitPrice = columns.some(isPriceColumn) && !hasToken(tokens, 'total');
-  return quantity && quantity.text !== '1' && mayBeUnitPrice ? `× ${quantity.text}` : null;
-}
-
-function tokenizeRow(cells: readonly string[], columns: readonly Column[]): Token[] {
-  const fallbackKinds = FALLBACKS.flatMap(([labelKinds, tokenKinds]) =>
-    columns.some(({ kind }) => kind && labelKinds.includes(kind)) ? [] : tokenKinds,
-  );
-  const tokensByColumn = cells.map((cell, index) => {
-    const column = columns[index];
-    if (column?.kind) return tokenizeValue(column.kind, column.label, cell);
-    return filterTokens(tokenizeCell(cell), ...fallbackKinds);
-  });
-  // Locations are joined in token order, and a pair is read as latitude, longitude.
-  const isLongitude = (index: number): boolean => columns[index]?.kind === 'longitude';
-  const tokens = [
-    ...tokensByColumn.filter((_, index) => !isLongitude(index)),
-    ...tokensByColumn.filter((_, index) => isLongitude(index)),
-  ].flat();
-  const doubt = findPaymentDoubt(tokens, columns);
-  return doubt ? [...tokens, { kind: 'unclearPayment', text: doubt }] : tokens;
-}
 
 /** True when the first cells count up by one, which amounts do not. */
 function hasSerialColumn(rows: readonly TableRow[]): boolean {
@@ -65,8 +25,21 @@ function hasSerialColumn(rows: readonly TableRow[]): boolean {
   );
 }
 
-function isFillerRow(values: readonly string[]): boolean {
-  if (values.every((value) => /^[-:=_ ]*$/.test(value))) return true;
+/** Without a header, a row's only number may be the quantity when other rows have two numbers. */
+function hasSeveralNumberColumns(rows: readonly TableRow[], firstCellIndex: number): boolean {
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT).some(({ cells }) => {
+    const tokens = cells.slice(firstCellIndex).map(cleanCell).flatMap(tokenizeCell);
+    return hasToken(tokens, 'phone') && filterTokens(tokens, 'number').length > 1;
+  });
+}
+
+function markNumberAsUnclear(token: Token): Token {
+  return token.kind === 'number' ? { ...token, kind: 'unclearPayment' } : token;
+}
+
+function isFillerRow(cells: readonly string[]): boolean {
+  const values = cells.filter((cell) => !BLANK_CELL.test(cell));
+  if (values.length === 0) return true;
   const text = values.join(' ');
   // Without its label, a total row holds only numbers. So does a numbered row that nobody filled.
   const hasOnlyNumbers = isTotalLine(`total ${text}`);
@@ -94,12 +67,13 @@ export function* readTableRecords(rows: readonly TableRow[]): Generator<StopReco
       (count, { cells }) => (cells.length > 1 ? Math.min(count, cells.length) : count),
       Infinity,
     );
+  const areNumbersUnclear = headerIndex < 0 && hasSeveralNumberColumns(rows, firstCellIndex);
   let columns: Column[] | null = null;
 
   for (const [index, row] of rows.entries()) {
     const cells = row.cells.map(cleanCell);
     const values = cells.filter(Boolean);
-    if (isFillerRow(values)) continue;
+    if (isFillerRow(cells)) continue;
     const header = readHeader(cells);
     if (header) {
       columns = header;
@@ -116,7 +90,7 @@ export function* readTableRecords(rows: readonly TableRow[]): Generator<StopReco
     yield {
       lineNumber: row.lineNumber,
       sourceText: values.join(' | '),
-      tokens,
+      tokens: areNumbersUnclear ? tokens.map(markNumberAsUnclear) : tokens,
       sender: '',
       isTableRow: columns !== null || cells.length > 3,
       hasExtraCells: columns !== null && hasExtraCells(cells, columns.length, shortestCellCount),

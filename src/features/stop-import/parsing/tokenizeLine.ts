@@ -18,6 +18,10 @@ const LABEL_END = /[:=](?!\/\/)-?/g;
 const LABEL_WORDS = /[a-z][a-z'’ ./]*(?:\([^()]*\) ?)?$/i;
 const LEADING_DASH_LABEL = /^([a-z][a-z'’ ./]{1,30}?) ?(?:[–—;]|- | -)/i;
 
+/** Ends a clause before one that starts with one of `LEADING_PHRASES`. */
+const CLAUSE_END =
+  /[.,] (?=i(?:['’]?m| am| live| stay) (?:at|in) |my (?:name|location|address) is )/i;
+
 const LEADING_PHRASES: [RegExp, LabelKind][] = [
   [/^(?:(?:my )?name is|name|this is) /i, 'name'],
   [/^(?:my )?(?:phone number|number|phone|contact)(?: is)? (?=[+\d])/i, 'phone'],
@@ -76,6 +80,10 @@ function tokenizeLabelledText({ kind, text: label }: LabelMatch, value: string):
       return tokens.map((token) => (token.kind === 'text' ? { kind, text: token.text } : token));
     }
   }
+  if (kind === 'otherParty') {
+    const isWholeOrder = hasToken(tokens, 'phone') && filterTokens(tokens, 'text').length > 1;
+    return isWholeOrder ? tokens : [{ kind: 'instructions', text: `${label}: ${value}` }];
+  }
   if (kind === 'ignored' && containsPhone(value) && hasToken(tokens, 'text')) return tokens;
   if (kind === 'paymentStatus' && filterTokens(tokens, 'text').length > 1) {
     return [{ kind: 'unclearPayment', text: joinTokens(tokens, ', ') }];
@@ -88,13 +96,17 @@ export function isDanglingLabel(line: string): boolean {
   return line.endsWith(':') && classifyLabel(line) !== null;
 }
 
-export function tokenizeLine(line: string): Token[] {
-  const labels = findLabels(line);
-  const unlabelledTokens = tokenizeText(line.slice(0, labels[0]?.start));
+function tokenizeClause(clause: string): Token[] {
+  const labels = findLabels(clause);
+  const unlabelledTokens = tokenizeText(clause.slice(0, labels[0]?.start));
   const labelledTokens = labels.flatMap((label, index) => {
-    const value = line.slice(label.valueStart, labels[index + 1]?.start).trim();
+    const value = clause.slice(label.valueStart, labels[index + 1]?.start).trim();
     const isNegativeNumber = /^-\d/.test(value);
     return tokenizeLabelledText(label, isNegativeNumber ? value : trimPunctuation(value));
   });
   return [...unlabelledTokens, ...labelledTokens];
+}
+
+export function tokenizeLine(line: string): Token[] {
+  return line.split(CLAUSE_END).flatMap(tokenizeClause);
 }

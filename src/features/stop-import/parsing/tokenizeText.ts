@@ -10,7 +10,8 @@ const LOCATION_TEXT =
   /(?:https?:\/\/|geo:|www\.|maps\.(?:app|google|apple)\.|goo\.gl\/)[^\s|]*[^\s|,;.)]|(?<![\d.])\d{1,2}\.\d{3,}(?:°? ?N)?(?:, ?| )-?\d\.\d{3,}(?:°? ?[EW]\b)?/gi;
 
 /** A comma between digits is part of a number, and a dash or slash inside a word is part of it. */
-const FIELD_SEPARATOR = /[|;–—•·]|(?<!\d),|,(?!\d)| [-/]+ ?(?!\d)|[-/]+ |(?<=[a-z]{2})\.{2,}/i;
+const FIELD_SEPARATOR =
+  /[|;–—•·]|[-=]+>|=|_{2,}|(?<!\d),|,(?!\d)| [-/]+ ?(?!\d)|[-/]+ |(?<=[a-z]{2})\.{2,}/i;
 
 export function extractLocations(text: string): Token[] {
   return extractTokens([{ kind: 'text', text }], LOCATION_TEXT, ([match]) => [

@@ -8,8 +8,11 @@ import { filterTokens, hasToken } from './tokens';
 import type { Token, TokenKind } from './types';
 
 const EMPTY_VALUE = /^(?:[-–—]*|n\/?a|nil|none|null|(?:gh[₵¢sc]|[₵¢]) ?-)$/i;
+/** Shopify exports it under the heading "Name". */
+const ORDER_NUMBER = /^#\d+$/;
+const FOREIGN_CURRENCY = /[$£€]|\b(?:usd|gbp|eur|ngn|cfa|dollars?)\b/i;
 const YES = /^(?:y|yes|true|done|✓|✔|✅)$/i;
-const NO = /^(?:n|no|not yet|false)$/i;
+const NO = /^(?:n|no|not yet|pending|false)$/i;
 
 function keepLocations(text: string, kind: TokenKind): Token[] {
   return extractLocations(text)
@@ -39,18 +42,20 @@ function tokenizeAmountValue(text: string, kind: TokenKind): Token[] {
 }
 
 function tokenizePaidValue(text: string): Token[] {
-  if (YES.test(text)) return [{ kind: 'paid', text }];
   const amount = parseCodAmount(text);
-  if (NO.test(text) || amount === 0) return [{ kind: 'unpaid', text }];
-  return amount === null ? tokenizePaymentStatus(text) : [{ kind: 'unclearPayment', text }];
+  if (amount === null) return tokenizePaymentValue(text);
+  return [{ kind: amount === 0 ? 'unpaid' : 'unclearPayment', text }];
 }
 
-function tokenizePaymentStatus(text: string): Token[] {
-  if (/^cash$/i.test(text)) return [{ kind: 'unpaid', text }];
-  // "MoMo" does not say whether the money has arrived.
-  if (/^(?:momo|mobile money|card|bank(?: transfer)?)$/i.test(text)) {
-    return [{ kind: 'unclearPayment', text }];
-  }
+function tokenizePaymentValue(text: string): Token[] {
+  if (YES.test(text)) return [{ kind: 'paid', text }];
+  if (NO.test(text) || /^(?:cash|on delivery)$/i.test(text)) return [{ kind: 'unpaid', text }];
+  const tokens = tokenizeStatus(text);
+  // A method such as "MTN MoMo" or "Card" does not say whether the money has arrived.
+  return tokens.length > 0 ? tokens : [{ kind: 'unclearPayment', text }];
+}
+
+function tokenizeStatus(text: string): Token[] {
   return filterTokens(
     tokenizeText(text),
     'number',
@@ -59,6 +64,7 @@ function tokenizePaymentStatus(text: string): Token[] {
     'paid',
     'unpaid',
     'unclearPayment',
+    'cancelled',
   );
 }
 
@@ -66,7 +72,7 @@ function tokenizePaymentStatus(text: string): Token[] {
 function tokenizeNote(text: string): Token[] {
   const tokens = tokenizeText(text);
   if (tokens.length === 1 && hasToken(tokens, 'paid')) return tokens;
-  const note = keepLocations(text, 'instructions');
+  const note = [...keepLocations(text, 'instructions'), ...filterTokens(tokens, 'cancelled')];
   return hasToken(tokens, 'paid', 'unclearPayment', 'due')
     ? [...note, { kind: 'unclearPayment', text }]
     : note;
@@ -77,6 +83,7 @@ export function tokenizeValue(labelKind: LabelKind, label: string, text: string)
   if (EMPTY_VALUE.test(text)) return [];
   switch (labelKind) {
     case 'name':
+      return ORDER_NUMBER.test(text) ? [] : [{ kind: labelKind, text }];
     case 'quantity':
       return [{ kind: labelKind, text }];
     case 'phone':
@@ -92,17 +99,20 @@ export function tokenizeValue(labelKind: LabelKind, label: string, text: string)
     case 'amount':
     case 'total':
     case 'due':
+      if (FOREIGN_CURRENCY.test(label)) return [{ kind: labelKind, text: `${label} ${text}` }];
       return tokenizeAmountValue(text, labelKind);
     case 'paid':
       return tokenizePaidValue(text);
     case 'paymentStatus':
-      return tokenizePaymentStatus(text);
+      // A plain "Status" may be the order's, such as "Done" or "Packed".
+      return /pay|financial/i.test(label) ? tokenizePaymentValue(text) : tokenizeStatus(text);
     case 'fee':
       return [{ kind: 'fee', text: `${label}: ${text}` }];
     case 'item':
       return keepLocations(text, labelKind);
     case 'instructions':
       return tokenizeNote(text);
+    case 'otherParty':
     case 'ignored':
       return [];
   }

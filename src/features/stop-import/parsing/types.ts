@@ -26,7 +26,9 @@ export type TokenKind =
   | 'paid'
   | 'unpaid'
   /** Words such as "deposit" or "+ delivery", after which the amount to collect is unknown. */
-  | 'unclearPayment';
+  | 'unclearPayment'
+  /** The word "cancelled", or text that is struck through. */
+  | 'cancelled';
 
 export interface Token {
   kind: TokenKind;

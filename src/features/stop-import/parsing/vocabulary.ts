@@ -18,7 +18,11 @@ const AREA_NAMES = `
   accra tema kumasi takoradi tamale cape_coast kasoa osu labone labadi cantonments legon madina
   adenta spintex teshie nungua sakumono lashibi ashaiman dansoman kaneshie lapaz achimota dome
   haatso kwabenya dzorwulu tesano abeka adabraka airport weija mallam gbawe ablekuma awoshie
-  pokuase amasaman taifa nima darkuman adum bantama asokwa ahodwo knust ayeduase tafo suame`;
+  pokuase amasaman taifa nima darkuman adum bantama asokwa ahodwo knust ayeduase tafo suame
+  oyarifa oyibi abokobi ashongman agbogba adjiringanor ogbojo shiashie okponglo frafraha pantang
+  amrahia dodowa kpone dawhenya afienya prampram klagon baatsona ofankor sowutuom kwashieman odorkor
+  bubuashie mataheko mamprobi chorkor korle jamestown kokomlemle kotobabi maamobi alajo abelemkpe
+  kisseman anyaa bortianor kokrobite ejisu santasi kwadaso atonsu ayigya asafo nhyiaeso oforikrom`;
 
 const PERSON_WORDS = `
   mr mrs ms miss dr madam maame auntie aunty uncle sister sis bro pastor rev alhaji hajia nana nii
@@ -29,7 +33,8 @@ const PERSON_WORDS = `
 const PRODUCT_WORDS = `
   jollof waakye banku kenkey fufu rice chicken tilapia fish soup pizza burger shawarma cake cakes
   bread sobolo juice drinks pack packs box boxes bottle bottles pcs pair pairs dress dresses shirt
-  shirts shoes sneakers bag bags wig wigs perfume cream soap fabric medicine drugs groceries parcel`;
+  shirts shoes sneakers bag bags wig wigs perfume cream soap fabric medicine drugs groceries parcel
+  size slides slippers sandals jeans trousers`;
 
 const RELATION_PREFIX = new RegExp(`^${createWordPattern(RELATION_WORDS)}`, 'i');
 const ADDRESS_WORD = new RegExp(createWordPattern(`${RELATION_WORDS} ${ADDRESS_WORDS}`), 'i');
@@ -42,8 +47,9 @@ const PRODUCT_WORD = new RegExp(createWordPattern(PRODUCT_WORDS), 'i');
 const QUANTITY = /^\d{1,2} ?[x×] ?[a-z]|\b[x×] ?\d{1,2}$/i;
 const LEADING_COUNT = /^\d{1,2} [a-z]/;
 const INSTRUCTION_PREFIX =
-  /^(?:please|pls|plz|kindly|call|text|leave|give|ask|ring (?:the|me)|knock|do not|don['’]?t|no (?:pepper|onions?|calls?)|deliver|bring|before|after \d|by \d|urgent|fragile|handle|i|i['’](?:ll|m)|she|he|they)\b/i;
-const DATE_OR_TIME = /^(?:\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}|\d{1,2}(?:[:.]\d\d)? ?[ap]m)\b/i;
+  /^(?:please|pls|plz|kindly|call|text|leave|give|ask|ring (?:the|me)|knock|do not|don['’]?t|no (?:pepper|onions?|calls?)|deliver|bring|before|after \d|by \d|free delivery|urgent|fragile|handle|i|i['’](?:ll|m)|she|he|they)\b/i;
+const DATE_OR_TIME =
+  /^(?:\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}|\d{1,2}(?:[:.]\d\d)? ?[ap]m|\d{1,2}:\d\d)\b/i;
 const NUMBERED_ADDRESS_WORD =
   /(?:\b(?:community|comm?|c|house|hse|no|number|block|blk|plot|flat|apartment|apt|room|rm|floor|suite|unit|shop|store|gate|door|site|phase|zone|sector|lane|street|road|pillar|mile|km|terminal|ward|line|hall|point)[.:]?|#)$/i;
 
@@ -59,6 +65,10 @@ export function isAddressDetail(text: string): boolean {
     RELATION_PREFIX.test(text) ||
     (ADDRESS_WORD.test(text) && !AREA_NAME.test(text) && !PERSON_WORD.test(text))
   );
+}
+
+export function containsAreaName(text: string): boolean {
+  return AREA_NAME.test(text);
 }
 
 /** Returns where an address begins in "Ama Owusu East Legon", or -1. */

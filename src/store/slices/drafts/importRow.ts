@@ -4,6 +4,7 @@ import type { Point } from '@domain/geo';
 export type CodStatus = 'stated' | 'paid' | 'missing';
 
 export type RowErrorCode =
+  | 'order_cancelled'
   | 'extra_cells'
   | 'phone_missing'
   | 'phone_invalid'
