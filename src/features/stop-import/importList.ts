@@ -38,7 +38,7 @@ export async function importList(
 ): Promise<ImportRow[] | null> {
   const { listId, listNumber, pinSources, pricePin, signal, onProgress } = options;
   let sliceEnd = Date.now() + TIME_SLICE_MS;
-  async function pauseWork(fraction: number): Promise<void> {
+  async function reportProgressAndYield(fraction: number): Promise<void> {
     onProgress(fraction);
     await yieldToUi();
     sliceEnd = Date.now() + TIME_SLICE_MS;
@@ -50,7 +50,7 @@ export async function importList(
       throw new ImportError('too_many_rows', `row count exceeds ${MAX_IMPORT_ROW_COUNT}`);
     }
     if (Date.now() >= sliceEnd)
-      await pauseWork((READING_SHARE * record.lineNumber) / reader.lineCount);
+      await reportProgressAndYield((READING_SHARE * record.lineNumber) / reader.lineCount);
     if (signal.aborted) return null;
   }
   if (records.length === 0) throw new ImportError('no_rows', 'row count is 0');
@@ -66,7 +66,7 @@ export async function importList(
     const point = getPin(row);
     if (point) pricePin(point);
     if (Date.now() >= sliceEnd)
-      await pauseWork(READING_SHARE + ((1 - READING_SHARE) * index) / records.length);
+      await reportProgressAndYield(READING_SHARE + ((1 - READING_SHARE) * index) / records.length);
     if (signal.aborted) return null;
   }
   return rows;

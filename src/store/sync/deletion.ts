@@ -3,7 +3,7 @@ import { removeCachedBatch } from '../api/batchCache';
 import { draftActions } from '../slices/drafts/draftsSlice';
 import type { Draft } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
-import { adoptRemoteChange } from './reconcile';
+import { applyRemoteChange } from './reconcile';
 import { fetchBatch } from './remoteBatch';
 import type { SyncOutcome } from './types';
 
@@ -11,7 +11,7 @@ import type { SyncOutcome } from './types';
 export function sendDeletion(draft: Draft): AppThunk<Promise<SyncOutcome>> {
   return async (dispatch) => {
     async function abandonDeletion(batch: Batch | null): Promise<SyncOutcome> {
-      await dispatch(adoptRemoteChange(draft.id, batch));
+      await dispatch(applyRemoteChange(draft.id, batch));
       return { status: 'conflict' };
     }
 

@@ -6,7 +6,7 @@ import { draftActions } from '../slices/drafts/draftsSlice';
 import { selectDraft } from '../slices/drafts/selectors';
 import type { AppThunk } from '../types';
 import { pushChanges } from './pushChanges';
-import { adoptRemoteChange } from './reconcile';
+import { applyRemoteChange } from './reconcile';
 import { fetchBatch } from './remoteBatch';
 import { sendSubmit } from './submit';
 import type { SyncOutcome } from './types';
@@ -39,7 +39,7 @@ export function refreshDraft(draftId: string): SyncThunk {
 
     const batch = await dispatch(fetchBatch(draft.batchId));
     if (batch?.version === draft.serverVersion) return outcome;
-    await dispatch(adoptRemoteChange(draftId, batch));
+    await dispatch(applyRemoteChange(draftId, batch));
     return { status: 'conflict' };
   });
 }

@@ -69,7 +69,7 @@ export function unlinkDraft(draftId: string, batch: Batch | null): AppThunk<stri
  * survive as a new batch, and a local deletion is abandoned. Resolves to true when it added a
  * notice, which it does in both cases.
  */
-export function adoptRemoteChange(
+export function applyRemoteChange(
   draftId: string,
   batch: Batch | null,
 ): AppThunk<Promise<boolean>> {

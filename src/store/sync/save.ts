@@ -5,7 +5,7 @@ import { draftActions } from '../slices/drafts/draftsSlice';
 import { selectDraftIncludingDeleted } from '../slices/drafts/selectors';
 import type { Draft, DraftStop, PendingSave } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
-import { adoptRemoteChange } from './reconcile';
+import { applyRemoteChange } from './reconcile';
 import { isConflictError, recordRejection } from './rejection';
 import { fetchBatch } from './remoteBatch';
 import type { WriteOutcome } from './types';
@@ -37,7 +37,7 @@ function requestSave(draft: Draft, save: PendingSave): AppThunk<Promise<Batch>> 
   };
 }
 
-function handleRefusal(
+function handleRejection(
   draftId: string,
   save: PendingSave,
   error: ApiError,
@@ -73,9 +73,9 @@ export function sendPendingSave(draft: Draft, save: PendingSave): AppThunk<Promi
     } catch (thrown) {
       const error = toApiError(thrown);
       if (isTransientError(error)) return { status: 'failed', error };
-      if (!isConflictError(error)) return dispatch(handleRefusal(draftId, save, error));
+      if (!isConflictError(error)) return dispatch(handleRejection(draftId, save, error));
 
-      await dispatch(adoptRemoteChange(draftId, await dispatch(fetchBatch(draft.batchId))));
+      await dispatch(applyRemoteChange(draftId, await dispatch(fetchBatch(draft.batchId))));
       return { status: 'conflict' };
     }
   };

@@ -7,7 +7,7 @@ import { draftActions } from '../slices/drafts/draftsSlice';
 import { selectDraftIncludingDeleted, selectEditedStopIds } from '../slices/drafts/selectors';
 import type { Draft } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
-import { addRemoteChangeNotice, adoptRemoteChange, unlinkDraft } from './reconcile';
+import { addRemoteChangeNotice, applyRemoteChange, unlinkDraft } from './reconcile';
 import { isConflictError, recordRejection } from './rejection';
 import { fetchBatch, getRemoteChange } from './remoteBatch';
 import type { SyncOutcome, WriteOutcome } from './types';
@@ -39,7 +39,7 @@ export function resolvePendingSubmit(draft: Draft): AppThunk<Promise<WriteOutcom
 
     dispatch(draftActions.setPendingSubmit({ draftId, pendingSubmit: null }));
     if (batch?.version === draft.serverVersion) return null;
-    const hasNotice = await dispatch(adoptRemoteChange(draftId, batch));
+    const hasNotice = await dispatch(applyRemoteChange(draftId, batch));
     if (!hasNotice) dispatch(addRemoteChangeNotice(draft, batch, null));
     return { status: 'conflict' };
   };

@@ -5,7 +5,7 @@ const { sqrt } = Math;
 
 export interface PathNode extends PlanarPoint {
   /** The node's current index in the path. */
-  position: number;
+  index: number;
   /** The nearest other nodes, nearest first. */
   neighbors: Neighbor[];
   /** True while the node waits in the local search's queue. */
@@ -17,7 +17,7 @@ export interface Neighbor {
   distance: number;
 }
 
-/** An undefined node is the position after the path's end, which costs nothing to reach. */
+/** An undefined node is the index after the path's end, which costs nothing to reach. */
 export function calculateDistance(from: PathNode | undefined, to: PathNode | undefined): number {
   if (!from || !to) return 0;
   const xOffset = from.x - to.x;
@@ -31,19 +31,19 @@ export class OpenPath<Node extends PathNode = PathNode> {
   length = 0;
   private readonly committedNodes: Node[];
   private committedLength: number;
-  /** The range of positions edited since the last commit, which bounds the cost of copying. */
-  private firstEditedPosition: number;
-  private lastEditedPosition = 0;
+  /** The range of indexes edited since the last commit, which bounds the cost of copying. */
+  private firstEditedIndex: number;
+  private lastEditedIndex = 0;
 
   constructor(nodes: Node[]) {
     this.nodes = nodes;
-    nodes.forEach((node, position) => {
-      node.position = position;
-      this.length += calculateDistance(node, nodes[position + 1]);
+    nodes.forEach((node, index) => {
+      node.index = index;
+      this.length += calculateDistance(node, nodes[index + 1]);
     });
     this.committedNodes = [...nodes];
     this.committedLength = this.length;
-    this.firstEditedPosition = nodes.length;
+    this.firstEditedIndex = nodes.length;
   }
 
   /** Reverses the nodes from `first` to `last`, inclusive. `first` must be at least 1. */
@@ -55,16 +55,16 @@ export class OpenPath<Node extends PathNode = PathNode> {
       calculateDistance(nodes[first], nodes[last + 1]) -
       calculateDistance(nodes[first - 1], nodes[first]) -
       calculateDistance(nodes[last], nodes[last + 1]);
-    if (first < this.firstEditedPosition) this.firstEditedPosition = first;
-    if (last > this.lastEditedPosition) this.lastEditedPosition = last;
+    if (first < this.firstEditedIndex) this.firstEditedIndex = first;
+    if (last > this.lastEditedIndex) this.lastEditedIndex = last;
 
     for (let left = first, right = last; left < right; left++, right--) {
       const leftNode = nodes[left] as Node;
       const rightNode = nodes[right] as Node;
       nodes[left] = rightNode;
       nodes[right] = leftNode;
-      rightNode.position = left;
-      leftNode.position = right;
+      rightNode.index = left;
+      leftNode.index = right;
     }
   }
 
@@ -87,13 +87,13 @@ export class OpenPath<Node extends PathNode = PathNode> {
   }
 
   private copyEditedRange(source: readonly Node[], target: Node[]): void {
-    const { firstEditedPosition, lastEditedPosition } = this;
-    for (let position = firstEditedPosition; position <= lastEditedPosition; position++) {
-      const node = source[position] as Node;
-      target[position] = node;
-      node.position = position;
+    const { firstEditedIndex, lastEditedIndex } = this;
+    for (let index = firstEditedIndex; index <= lastEditedIndex; index++) {
+      const node = source[index] as Node;
+      target[index] = node;
+      node.index = index;
     }
-    this.firstEditedPosition = this.nodes.length;
-    this.lastEditedPosition = 0;
+    this.firstEditedIndex = this.nodes.length;
+    this.lastEditedIndex = 0;
   }
 }

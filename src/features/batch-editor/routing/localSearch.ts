@@ -13,13 +13,13 @@ type ChangedNodes = (PathNode | undefined)[] | null;
 
 /** 2-opt: replaces an edge of `node` with an edge to a nearer neighbor, by one reversal. */
 function applyTwoOptMove(path: OpenPath, node: PathNode, direction: Direction): ChangedNodes {
-  const adjacent = path.nodes[node.position + direction];
+  const adjacent = path.nodes[node.index + direction];
   const removedDistance = calculateDistance(node, adjacent);
 
   for (const { node: neighbor, distance } of node.neighbors) {
     if (distance >= removedDistance) break;
-    if (neighbor.position + direction < 0) continue;
-    const neighborAdjacent = path.nodes[neighbor.position + direction];
+    if (neighbor.index + direction < 0) continue;
+    const neighborAdjacent = path.nodes[neighbor.index + direction];
     const gain =
       removedDistance +
       calculateDistance(neighbor, neighborAdjacent) -
@@ -27,8 +27,8 @@ function applyTwoOptMove(path: OpenPath, node: PathNode, direction: Direction): 
       calculateDistance(adjacent, neighborAdjacent);
     if (gain <= MIN_GAIN) continue;
 
-    const low = Math.min(node.position, neighbor.position);
-    const high = Math.max(node.position, neighbor.position);
+    const low = Math.min(node.index, neighbor.index);
+    const high = Math.max(node.index, neighbor.index);
     if (direction === 1) path.reverse(low + 1, high);
     else path.reverse(low, high - 1);
     return [node, adjacent, neighbor, neighborAdjacent];
@@ -43,41 +43,41 @@ function moveSegment(
   neighbor: PathNode,
   side: Direction,
 ): void {
-  const first = Math.min(head.position, tail.position);
-  const last = Math.max(head.position, tail.position);
-  const gapEnd = side === 1 ? neighbor.position + 1 : neighbor.position;
+  const first = Math.min(head.index, tail.index);
+  const last = Math.max(head.index, tail.index);
+  const gapEnd = side === 1 ? neighbor.index + 1 : neighbor.index;
   if (gapEnd > last) path.swapSegments(first, last + 1, gapEnd - 1);
   else path.swapSegments(gapEnd, first, last);
 
-  if (head.position !== neighbor.position + side) {
-    path.reverse(Math.min(head.position, tail.position), Math.max(head.position, tail.position));
+  if (head.index !== neighbor.index + side) {
+    path.reverse(Math.min(head.index, tail.index), Math.max(head.index, tail.index));
   }
 }
 
 /** Or-opt: moves a short segment that starts at `head` to beside one of `head`'s neighbors. */
 function applyOrOptMove(path: OpenPath, head: PathNode, direction: Direction): ChangedNodes {
   const { nodes } = path;
-  if (head.position === 0) return null;
-  const beforeHead = nodes[head.position - direction];
+  if (head.index === 0) return null;
+  const beforeHead = nodes[head.index - direction];
   const headDistance = calculateDistance(beforeHead, head);
 
   for (let offset = 0; offset < MAX_MOVED_NODE_COUNT; offset++) {
-    const tail = nodes[head.position + offset * direction];
-    if (!tail || tail.position === 0) break;
-    const afterTail = nodes[tail.position + direction];
+    const tail = nodes[head.index + offset * direction];
+    if (!tail || tail.index === 0) break;
+    const afterTail = nodes[tail.index + direction];
     const removalGain =
       headDistance + calculateDistance(tail, afterTail) - calculateDistance(beforeHead, afterTail);
-    const first = direction === 1 ? head.position : tail.position;
+    const first = direction === 1 ? head.index : tail.index;
     const last = first + offset;
 
     for (const { node: neighbor, distance } of head.neighbors) {
       if (distance >= removalGain) break;
-      if (neighbor.position >= first && neighbor.position <= last) continue;
+      if (neighbor.index >= first && neighbor.index <= last) continue;
 
       for (const side of DIRECTIONS) {
-        const otherPosition = neighbor.position + side;
-        if (otherPosition < 0 || (otherPosition >= first && otherPosition <= last)) continue;
-        const other = nodes[otherPosition];
+        const otherIndex = neighbor.index + side;
+        if (otherIndex < 0 || (otherIndex >= first && otherIndex <= last)) continue;
+        const other = nodes[otherIndex];
         const insertionCost =
           distance + calculateDistance(tail, other) - calculateDistance(neighbor, other);
         if (removalGain - insertionCost <= MIN_GAIN) continue;

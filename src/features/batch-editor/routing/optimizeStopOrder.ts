@@ -17,7 +17,7 @@ const ACCEPTANCE_MARGIN = 2;
 const MIN_SAVING_KM = 1e-6;
 const TIME_SLICE_MS = 20;
 
-/** The stops at one position, which are always visited together. */
+/** The stops at one point, which are always visited together. */
 interface StopNode<Stop> extends PathNode {
   stops: Stop[];
 }
@@ -27,7 +27,7 @@ type Task<Result> = Generator<void, Result>;
 
 function createNode<Stop>(point: Point, pickup: Point): StopNode<Stop> {
   const { x, y } = projectPoint(point, pickup);
-  return { x, y, position: 0, neighbors: [], isQueued: false, stops: [] };
+  return { x, y, index: 0, neighbors: [], isQueued: false, stops: [] };
 }
 
 function createStopNodes<Stop extends Point>(
@@ -72,13 +72,13 @@ function perturbPath(path: OpenPath, random: () => number): (PathNode | undefine
   const { nodes } = path;
   const pickInteger = (min: number, max: number): number =>
     min + Math.floor(random() * (max - min + 1));
-  const lastPosition = nodes.length - 1;
-  const middle = pickInteger(2, lastPosition);
+  const lastIndex = nodes.length - 1;
+  const middle = pickInteger(2, lastIndex);
   const first = pickInteger(Math.max(1, middle - MAX_SEGMENT_LENGTH), middle - 1);
-  const last = pickInteger(middle, Math.min(lastPosition, middle + MAX_SEGMENT_LENGTH));
+  const last = pickInteger(middle, Math.min(lastIndex, middle + MAX_SEGMENT_LENGTH));
 
-  const edgePositions = [first - 1, first, middle - 1, middle, last, last + 1];
-  const changedNodes = edgePositions.map((position) => nodes[position]);
+  const edgeIndexes = [first - 1, first, middle - 1, middle, last, last + 1];
+  const changedNodes = edgeIndexes.map((index) => nodes[index]);
   path.swapSegments(first, middle, last);
   return changedNodes;
 }

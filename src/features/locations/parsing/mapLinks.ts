@@ -112,7 +112,7 @@ function findLinkPoint(link: string, cityCenter: Point): Point | null {
   return waypoint && createValidPoint(Number(waypoint[2]), Number(waypoint[1]));
 }
 
-function trimPunctuation(link: string): string {
+function trimSentencePunctuation(link: string): string {
   let end = link.length;
   const hasLabel = link.includes('(');
   while (SENTENCE_PUNCTUATION.includes(link[end - 1] ?? ' ')) {
@@ -125,7 +125,7 @@ function trimPunctuation(link: string): string {
 /** Finds every map link in `text`. It never fetches one. */
 export function findMapLinks(text: string, cityCenter: Point): LocationSpan[] {
   return [...text.matchAll(LINK)].flatMap((match) => {
-    const link = trimPunctuation(match[0]);
+    const link = trimSentencePunctuation(match[0]);
     if (!MAP_LINK.test(link) && !LINK_SHORTENER.test(link)) return [];
     const point = findLinkPoint(decodeLink(link), cityCenter);
     return {

@@ -1,6 +1,14 @@
-import type { Point } from '@domain/geo';
-
-import { isDistinctiveWord, isNumeric, tokenizeText } from './normalization';
+import {
+  createPhrases,
+  getAdjacentWord,
+  isInAnyPhrase,
+  isOverlapping,
+  splitAddress,
+  type AddressWord,
+  type Phrase,
+} from './addressPhrases';
+import { CITY_EXTENTS, type CityExtent } from './cityExtents';
+import { isDistinctiveWord, isNumeric } from './normalization';
 import { isNeighbourhood } from './prominence';
 import type { PlaceEntry, PlaceIndex } from './types';
 import {
@@ -10,18 +18,6 @@ import {
   QUALIFIER_WORDS,
   ROAD_WORDS,
 } from './vocabulary';
-
-export interface CityExtent extends Point {
-  radiusKm: number;
-}
-
-/** Consecutive words of an address. `end` is exclusive. */
-interface Phrase {
-  start: number;
-  end: number;
-  words: string[];
-  key: string;
-}
 
 /** A phrase that is the name of one or more places. */
 export interface Mention extends Phrase {
@@ -39,78 +35,7 @@ export interface AddressMentions {
   hasUnknownWords: boolean;
 }
 
-interface AddressWord {
-  text: string;
-  /** Punctuation such as a comma starts a new segment. */
-  segmentIndex: number;
-}
-
-const CITY_EXTENTS = new Map<string, CityExtent>([
-  ['accra', { lat: 5.6, lng: -0.19, radiusKm: 45 }],
-  ['tema', { lat: 5.67, lng: -0.01, radiusKm: 11 }],
-  ['kumasi', { lat: 6.69, lng: -1.62, radiusKm: 30 }],
-  ['takoradi', { lat: 4.91, lng: -1.76, radiusKm: 25 }],
-  ['tamale', { lat: 9.4, lng: -0.84, radiusKm: 30 }],
-  ['capecoast', { lat: 5.12, lng: -1.26, radiusKm: 20 }],
-  ['koforidua', { lat: 6.09, lng: -0.26, radiusKm: 15 }],
-  ['sunyani', { lat: 7.34, lng: -2.33, radiusKm: 15 }],
-  ['obuasi', { lat: 6.2, lng: -1.67, radiusKm: 15 }],
-  ['techiman', { lat: 7.59, lng: -1.94, radiusKm: 15 }],
-  ['tarkwa', { lat: 5.3, lng: -1.99, radiusKm: 15 }],
-  ['winneba', { lat: 5.35, lng: -0.62, radiusKm: 10 }],
-  ['bolgatanga', { lat: 10.79, lng: -0.85, radiusKm: 15 }],
-]);
-
-const SEGMENT_SEPARATOR = /[,;:()|/\n]|\s[-–—]\s/;
-const MAX_ADDRESS_WORD_COUNT = 60;
-const MAX_PHRASE_WORD_COUNT = 8;
-const MIN_JOINED_KEY_LENGTH = 5;
 const MIN_MISSPELT_KEY_LENGTH = 6;
-
-function splitAddress(addressText: string): AddressWord[] {
-  return addressText
-    .split(SEGMENT_SEPARATOR)
-    .flatMap((segment, segmentIndex) =>
-      tokenizeText(segment).map((text) => ({ text, segmentIndex })),
-    )
-    .slice(0, MAX_ADDRESS_WORD_COUNT);
-}
-
-/** Returns every phrase that may be a name, longest first. */
-function createPhrases(address: readonly AddressWord[]): Phrase[] {
-  const texts = address.map((word) => word.text);
-  const phrases: Phrase[] = [];
-  for (let start = 0; start < texts.length; start++) {
-    for (let end = start + 1; end <= Math.min(texts.length, start + MAX_PHRASE_WORD_COUNT); end++) {
-      const words = texts.slice(start, end);
-      // Joining two numbers would turn "Community 2, 5 Main Street" into Community 25.
-      if (words.length > 1 && words.slice(-2).every(isNumeric)) break;
-      const key = words.join('');
-      if (words.length === 1 || key.length >= MIN_JOINED_KEY_LENGTH) {
-        phrases.push({ start, end, words, key });
-      }
-    }
-  }
-  return phrases.sort((first, second) => second.key.length - first.key.length);
-}
-
-function isOverlapping(first: Phrase, second: Phrase): boolean {
-  return first.start < second.end && second.start < first.end;
-}
-
-function isInAnyPhrase(position: number, phrases: readonly Phrase[]): boolean {
-  return phrases.some(({ start, end }) => position >= start && position < end);
-}
-
-/** Returns the word at `position` if it continues the segment of the word at `phrasePosition`. */
-function getAdjacentWord(
-  address: readonly AddressWord[],
-  position: number,
-  phrasePosition: number,
-): string {
-  const word = address[position];
-  return word && word.segmentIndex === address[phrasePosition]?.segmentIndex ? word.text : '';
-}
 
 function findExactEntries(
   index: PlaceIndex,
@@ -141,8 +66,8 @@ function isNeighbourhoodMention(mention: Mention): boolean {
 }
 
 function isWholeName(mention: Mention, address: AddressWord[], phrases: Phrase[]): boolean {
-  const getUnusedWord = (position: number, phrasePosition: number): string =>
-    isInAnyPhrase(position, phrases) ? '' : getAdjacentWord(address, position, phrasePosition);
+  const getUnusedWord = (wordIndex: number, phraseWordIndex: number): string =>
+    isInAnyPhrase(wordIndex, phrases) ? '' : getAdjacentWord(address, wordIndex, phraseWordIndex);
   const previousWord = getUnusedWord(mention.start - 1, mention.start);
   const nextWord = getUnusedWord(mention.end, mention.end - 1);
 
@@ -199,7 +124,7 @@ export function findMentions(index: PlaceIndex, addressText: string): AddressMen
     neighbourhoods: mentions.filter(isNeighbourhoodMention),
     landmarks: mentions.filter((mention) => !isNeighbourhoodMention(mention)),
     hasUnknownWords: address.some(
-      ({ text }, position) => isDistinctiveWord(text) && !isInAnyPhrase(position, usedPhrases),
+      ({ text }, wordIndex) => isDistinctiveWord(text) && !isInAnyPhrase(wordIndex, usedPhrases),
     ),
   };
 }

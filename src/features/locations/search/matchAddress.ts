@@ -1,6 +1,7 @@
 import { calculateHaversineKm } from '@domain/geo';
 
-import { findMentions, type CityExtent, type Mention } from './addressMentions';
+import { findMentions, type Mention } from './addressMentions';
+import type { CityExtent } from './cityExtents';
 import { tokenizeText } from './normalization';
 import { isAreaOrStreet, isMajorPlace, isNeighbourhood, sortByProminence } from './prominence';
 import type { AddressMatch, Place, PlaceEntry, PlaceIndex } from './types';

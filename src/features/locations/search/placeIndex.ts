@@ -34,7 +34,7 @@ function addName(index: PlaceIndex, entry: PlaceEntry, words: readonly string[])
     index.neighbourhoodsByKey.fetch(key, () => []).push(entry);
   }
 
-  const joinedPairs = words.slice(1).map((word, position) => `${words[position]}${word}`);
+  const joinedPairs = words.slice(1).map((word, wordIndex) => `${words[wordIndex]}${word}`);
   for (const term of new Set([...words, ...joinedPairs, key])) {
     appendEntry(
       index.entriesByTerm.fetch(term, () => []),
@@ -97,8 +97,8 @@ export function createPlaceIndex(places: readonly Place[]): PlaceIndex {
 /** Builds the same index as `createPlaceIndex`, and yields to the UI between chunks. */
 export async function createPlaceIndexAsync(places: readonly Place[]): Promise<PlaceIndex> {
   const index = createEmptyIndex();
-  for (const [position, place] of moveBundledPlacesLast(places).entries()) {
-    if (position > 0 && position % PLACES_PER_CHUNK === 0) await yieldToUi();
+  for (const [placeCount, place] of moveBundledPlacesLast(places).entries()) {
+    if (placeCount > 0 && placeCount % PLACES_PER_CHUNK === 0) await yieldToUi();
     addPlace(index, place);
   }
   return index;

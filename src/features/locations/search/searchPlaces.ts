@@ -1,6 +1,7 @@
+import { splitWords } from '@/utils/words';
 import { calculateHaversineKm } from '@domain/geo';
 
-import { getCanonicalWord, isDistinctiveWord, splitWords } from './normalization';
+import { getCanonicalWord, isDistinctiveWord } from './normalization';
 import { calculateProminence, isMajorPlace } from './prominence';
 import type { Place, PlaceEntry, PlaceIndex } from './types';
 import { CONNECTOR_WORDS, isCommonWord, STOP_WORDS } from './vocabulary';
@@ -32,11 +33,11 @@ type QualitiesByEntry = Map<PlaceEntry, number[]>;
 function splitQuery(query: string): string[] {
   const words = splitWords(query);
   // A final word may be incomplete: "of" is the start of "Ofankor", and "at" of "Atomic".
-  const isIgnored = (word: string, position: number): boolean =>
+  const isIgnored = (word: string, wordIndex: number): boolean =>
     (STOP_WORDS.has(word) && words.length > 1) ||
-    (CONNECTOR_WORDS.has(word) && position < words.length - 1);
+    (CONNECTOR_WORDS.has(word) && wordIndex < words.length - 1);
   return words
-    .filter((word, position) => !isIgnored(word, position))
+    .filter((word, wordIndex) => !isIgnored(word, wordIndex))
     .slice(0, MAX_QUERY_WORD_COUNT)
     .map((word) => word.slice(0, MAX_WORD_LENGTH));
 }
@@ -98,8 +99,8 @@ function* findTermMatches(
 }
 
 function raiseQualities(qualities: number[], term: QueryTerm, quality: number): void {
-  for (let position = term.start; position < term.end; position++) {
-    qualities[position] = Math.max(qualities[position] ?? 0, quality);
+  for (let wordIndex = term.start; wordIndex < term.end; wordIndex++) {
+    qualities[wordIndex] = Math.max(qualities[wordIndex] ?? 0, quality);
   }
 }
 
@@ -126,7 +127,9 @@ function matchNeighbourhoods(
   for (const term of terms) {
     for (const neighbourhood of index.neighbourhoodsByKey.get(term.text) ?? []) {
       qualitiesByEntry.forEach((qualities, { place }) => {
-        const isMatchedByOtherWords = qualities.slice(term.start, term.end).every((q) => q === 0);
+        const isMatchedByOtherWords = qualities
+          .slice(term.start, term.end)
+          .every((quality) => quality === 0);
         if (!isMatchedByOtherWords) return;
         const distanceRatio =
           calculateHaversineKm(place, neighbourhood.place) / NEIGHBOURHOOD_RADIUS_KM;
@@ -140,9 +143,9 @@ function matchNeighbourhoods(
 function calculateScore(entry: PlaceEntry, qualities: number[], words: string[]): number {
   let qualitySum = 0;
   let matchedText = '';
-  qualities.forEach((quality, position) => {
+  qualities.forEach((quality, wordIndex) => {
     qualitySum += quality;
-    if (quality > QUALITY.nearby) matchedText += words[position];
+    if (quality > QUALITY.nearby) matchedText += words[wordIndex];
   });
 
   let nameScore = 0;
@@ -170,7 +173,7 @@ function selectMatches(
 
   const isDistinctive = words.map(isDistinctiveWord);
   return matches.filter(([, qualities]) =>
-    qualities.some((quality, position) => isDistinctive[position] && quality >= QUALITY.oneTypo),
+    qualities.some((quality, wordIndex) => isDistinctive[wordIndex] && quality >= QUALITY.oneTypo),
   );
 }
 

@@ -5,17 +5,17 @@ import { findAddressStart, getAddressScore, startsWithStreet } from './vocabular
 
 /** How much the rest of the list counts against a row's own words, since lists keep one order. */
 const LIST_SCORE_WEIGHT = 1.5;
-const SCORED_POSITION_COUNT = 3;
+const SCORED_TEXT_COUNT = 3;
 const NUMBER_WORD = /^(?:house|hse|house no|no|block|plot|flat|room|community|comm)\.?$/i;
 
 /** Returns the mean address score of the first, second and third unlabelled text of `records`. */
-export function scoreTextPositions(records: readonly StopRecord[]): number[] {
+export function scoreTextIndexes(records: readonly StopRecord[]): number[] {
   const textsByRecord = records
     .map((record) => filterTokens(record.tokens, 'text'))
     .filter((texts) => texts.length >= 2);
-  return Array.from({ length: SCORED_POSITION_COUNT }, (_, position) => {
+  return Array.from({ length: SCORED_TEXT_COUNT }, (_, textIndex) => {
     const scores = textsByRecord
-      .flatMap((texts) => texts.slice(position, position + 1))
+      .flatMap((texts) => texts.slice(textIndex, textIndex + 1))
       .map(({ text }) => getAddressScore(text));
     return scores.reduce((sum, score) => sum + score, 0) / Math.max(scores.length, 1);
   });
@@ -64,15 +64,18 @@ function markTrailingItems(tokens: readonly Token[]): Token[] {
   });
 }
 
-function chooseName(texts: readonly Token[], positionScores: readonly number[]): Token | undefined {
+function chooseName(
+  texts: readonly Token[],
+  scoresByTextIndex: readonly number[],
+): Token | undefined {
   const scores = texts
-    .slice(0, SCORED_POSITION_COUNT)
+    .slice(0, SCORED_TEXT_COUNT)
     .map(
-      ({ text }, position) =>
-        getAddressScore(text) + LIST_SCORE_WEIGHT * (positionScores[position] ?? 0),
+      ({ text }, textIndex) =>
+        getAddressScore(text) + LIST_SCORE_WEIGHT * (scoresByTextIndex[textIndex] ?? 0),
     );
   // An unknown word after the address is more often a part of it than the name.
-  const candidateScores = scores.filter((score, position) => position < 2 || score < 0);
+  const candidateScores = scores.filter((score, textIndex) => textIndex < 2 || score < 0);
   return texts[scores.indexOf(Math.min(...candidateScores))];
 }
 
@@ -93,7 +96,7 @@ function splitOnlyText(text: string, hasSenderName: boolean): Token[] {
 /** Replaces every 'text' token with a 'name' or an 'address' token. */
 export function assignIdentity(
   recordTokens: readonly Token[],
-  positionScores: readonly number[],
+  scoresByTextIndex: readonly number[],
   hasSenderName: boolean,
 ): Token[] {
   const tokens = markTrailingItems(markHouseNumbers(attachAddressNumbers(recordTokens)));
@@ -104,7 +107,7 @@ export function assignIdentity(
       token.kind === 'text' ? splitOnlyText(token.text, hasSenderName) : token,
     );
   }
-  const candidate = needsName ? chooseName(texts, positionScores) : undefined;
+  const candidate = needsName ? chooseName(texts, scoresByTextIndex) : undefined;
   // "Grace Park, 024…, Osu" has a name that reads like an address; "Osu, blue gate" has no name.
   const isBeforePhone = tokens[0] === candidate && tokens[1]?.kind === 'phone' && texts.length > 1;
   const isName = candidate && (getAddressScore(candidate.text) <= 0 || isBeforePhone);

@@ -2,7 +2,7 @@ import { getTextLengthError, TEXT_LIMITS } from '@domain/text';
 
 import type { RowErrorCode } from '@/store/slices/drafts/importRow';
 
-import { assignIdentity, scoreTextPositions } from './assignIdentity';
+import { assignIdentity, scoreTextIndexes } from './assignIdentity';
 import { truncateText } from './cleanText';
 import { containsPhone, isRoundedPhone, restorePhoneNumber } from './phones';
 import { readCod } from './readCod';
@@ -43,10 +43,10 @@ function getTextErrors(row: ParsedStopRow): (RowErrorCode | null)[] {
   ];
 }
 
-function buildRow(record: StopRecord, sender: string, positionScores: number[]): ParsedStopRow {
+function buildRow(record: StopRecord, sender: string, scoresByTextIndex: number[]): ParsedStopRow {
   const senderPhone = containsPhone(sender) ? sender : '';
   const senderName = senderPhone ? '' : sender;
-  const tokens = assignIdentity(record.tokens, positionScores, senderName !== '');
+  const tokens = assignIdentity(record.tokens, scoresByTextIndex, senderName !== '');
   const [phone, ...otherPhones] = filterTokens(tokens, 'phone');
   const phoneText = phone?.text ?? senderPhone;
   const { error: codError, ...cod } = readCod(tokens, record.isTableRow);
@@ -86,7 +86,7 @@ function buildRow(record: StopRecord, sender: string, positionScores: number[]):
 export function createRowBuilder(
   records: readonly StopRecord[],
 ): (record: StopRecord) => ParsedStopRow {
-  const positionScores = scoreTextPositions(records);
+  const scoresByTextIndex = scoreTextIndexes(records);
   const recordCountsBySender = new Map<string, number>();
   for (const { sender } of records) {
     recordCountsBySender.set(sender, (recordCountsBySender.get(sender) ?? 0) + 1);
@@ -94,6 +94,6 @@ export function createRowBuilder(
   return (record) => {
     // Someone who sends several orders is passing them on, and is not their recipient.
     const isSenderRecipient = recordCountsBySender.get(record.sender) === 1;
-    return buildRow(record, isSenderRecipient ? record.sender : '', positionScores);
+    return buildRow(record, isSenderRecipient ? record.sender : '', scoresByTextIndex);
   };
 }

@@ -2,8 +2,9 @@ import { parseCodAmount, sumAmounts } from '@domain/money';
 
 import type { CodStatus, RowErrorCode } from '@/store/slices/drafts/importRow';
 
+import { findMarkedAmount } from './amounts';
 import { truncateText } from './cleanText';
-import { findMarkedAmount, mentionsPayment } from './payments';
+import { mentionsPayment } from './paymentPhrases';
 import { AMOUNT_KINDS, filterTokens, hasToken, joinTokens } from './tokens';
 import type { Token, TokenKind } from './types';
 import { expectsAddressNumber, startsWithStreet } from './vocabulary';
@@ -93,7 +94,7 @@ function isOwnTotal(tokens: readonly Token[], total: number): boolean {
 }
 
 /** True when the layout of a chat leaves doubt about `amount`, which a table's columns would not. */
-function isDoubtfulInChat(tokens: readonly Token[], token: Token, amount: number): boolean {
+function isAmbiguousInChat(tokens: readonly Token[], token: Token, amount: number): boolean {
   if (token.kind === 'total') return !isOwnTotal(tokens, amount);
   if (token.kind === 'due' || hasToken(tokens, 'paid')) return false;
   return (
@@ -114,7 +115,7 @@ function readAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
 
   const amount = parseCodAmount(token.text);
   if (amount === null) return createError('amount_invalid', token.text);
-  if (!isTableRow && isDoubtfulInChat(tokens, token, amount)) return createAmbiguityError(tokens);
+  if (!isTableRow && isAmbiguousInChat(tokens, token, amount)) return createAmbiguityError(tokens);
 
   const isPaid = hasToken(tokens, 'paid');
   if (token.kind === 'due') {
@@ -129,7 +130,7 @@ function readAmount(tokens: readonly Token[], isTableRow: boolean): CodReading {
   return isPaid ? createReading('paid') : createReading('stated', amount);
 }
 
-/** Returns a remark such as "will pay later", which no phrase of `extractPayments` explains. */
+/** Returns a remark such as "will pay later", which is no known payment phrase. */
 function findPaymentRemark(tokens: readonly Token[]): Token | undefined {
   const isCollectionExplicit = hasToken(tokens, 'due', 'unpaid');
   if (isCollectionExplicit || !hasToken(tokens, ...AMOUNT_KINDS, 'paid')) return undefined;

@@ -20,7 +20,7 @@ const FALLBACKS: [LabelKind[], TokenKind[]][] = [
 ];
 
 /** Returns the cell, if any, that puts in doubt whether the row's amount is what to collect. */
-function findPaymentDoubt(tokens: readonly Token[], columns: readonly Column[]): string | null {
+function findPaymentAmbiguity(tokens: readonly Token[], columns: readonly Column[]): string | null {
   if (!hasToken(tokens, 'amount', 'total') || hasToken(tokens, 'due', 'paid')) return null;
   const dueColumn = columns.find(({ kind }) => kind === 'due');
   if (dueColumn && !hasToken(tokens, 'unpaid')) return `${dueColumn.label}: –`;
@@ -57,6 +57,6 @@ export function tokenizeRow(cells: readonly string[], columns: readonly Column[]
     ...tokensByColumn.filter((_, index) => isLongitude(index)),
   ].flat();
   const tokens = markFullPayment(orderedTokens, columns);
-  const doubt = findPaymentDoubt(tokens, columns);
-  return doubt ? [...tokens, { kind: 'unclearPayment', text: doubt }] : tokens;
+  const ambiguity = findPaymentAmbiguity(tokens, columns);
+  return ambiguity ? [...tokens, { kind: 'unclearPayment', text: ambiguity }] : tokens;
 }

@@ -1,5 +1,6 @@
+import { BARE_NUMBER, extractAmounts } from './amounts';
 import { trimPunctuation } from './cleanText';
-import { BARE_NUMBER, extractPayments } from './payments';
+import { extractPaymentPhrases } from './paymentPhrases';
 import { extractPhones } from './phones';
 import { extractTokens } from './tokens';
 import type { Token } from './types';
@@ -33,7 +34,7 @@ function classifyField(field: string): Token[] {
 }
 
 function tokenizeFields(tokens: Token[], splitFields: (text: string) => string[]): Token[] {
-  return extractPayments(extractPhones(tokens)).flatMap((token) =>
+  return extractPaymentPhrases(extractAmounts(extractPhones(tokens))).flatMap((token) =>
     token.kind === 'text' ? splitFields(token.text).flatMap(classifyField) : token,
   );
 }

@@ -14,7 +14,7 @@ const FOREIGN_CURRENCY = /[$£€]|\b(?:usd|gbp|eur|ngn|cfa|dollars?)\b/i;
 const YES = /^(?:y|yes|true|done|✓|✔|✅)$/i;
 const NO = /^(?:n|no|not yet|pending|false)$/i;
 
-function keepLocations(text: string, kind: TokenKind): Token[] {
+function tokenizeAroundLocations(text: string, kind: TokenKind): Token[] {
   return extractLocations(text)
     .map((token) => (token.kind === 'text' ? { kind, text: trimPunctuation(token.text) } : token))
     .filter((token) => token.text !== '');
@@ -72,7 +72,10 @@ function tokenizeStatus(text: string): Token[] {
 function tokenizeNote(text: string): Token[] {
   const tokens = tokenizeText(text);
   if (tokens.length === 1 && hasToken(tokens, 'paid')) return tokens;
-  const note = [...keepLocations(text, 'instructions'), ...filterTokens(tokens, 'cancelled')];
+  const note = [
+    ...tokenizeAroundLocations(text, 'instructions'),
+    ...filterTokens(tokens, 'cancelled'),
+  ];
   return hasToken(tokens, 'paid', 'unclearPayment', 'due')
     ? [...note, { kind: 'unclearPayment', text }]
     : note;
@@ -90,7 +93,7 @@ export function tokenizeValue(labelKind: LabelKind, label: string, text: string)
       return tokenizePhoneValue(text);
     case 'address':
     case 'location':
-      return keepLocations(text, 'address');
+      return tokenizeAroundLocations(text, 'address');
     case 'houseNumber':
       return [{ kind: 'address', text: /^\S*\d/.test(text) ? `${label} ${text}` : text }];
     case 'latitude':
@@ -109,7 +112,7 @@ export function tokenizeValue(labelKind: LabelKind, label: string, text: string)
     case 'fee':
       return [{ kind: 'fee', text: `${label}: ${text}` }];
     case 'item':
-      return keepLocations(text, labelKind);
+      return tokenizeAroundLocations(text, labelKind);
     case 'instructions':
       return tokenizeNote(text);
     case 'otherParty':

@@ -38,3 +38,15 @@ export function extractTokens(
   }
   return result;
 }
+
+/** Applies the patterns in order. A token's text is the match's captured group, or all of it. */
+export function extractMatches(
+  tokens: readonly Token[],
+  kindsByPattern: readonly [RegExp, TokenKind][],
+): Token[] {
+  return kindsByPattern.reduce(
+    (result, [pattern, kind]) =>
+      extractTokens(result, pattern, (match) => [{ kind, text: match[1] ?? match[2] ?? match[0] }]),
+    [...tokens],
+  );
+}

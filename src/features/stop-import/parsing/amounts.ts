@@ -1,7 +1,7 @@
 import { CURRENCY_PATTERN } from '@domain/money';
 
-import { extractTokens } from './tokens';
-import type { Token, TokenKind } from './types';
+import { extractMatches } from './tokens';
+import type { Token } from './types';
 
 const NUMBER = '\\d+(?:[.,]\\d+)*';
 const CURRENCY = `(?:${CURRENCY_PATTERN}|\\$|usd)`;
@@ -45,73 +45,20 @@ const UNIT_PRICE_SIGN = new RegExp(
 );
 const MARKED_AMOUNT_PATTERN = new RegExp(MARKED_AMOUNT, 'i');
 
-function createPhrasePattern(phrases: readonly string[]): RegExp {
-  return new RegExp(`(?<![a-z])(?:${phrases.join('|')})(?![a-z])`, 'gi');
-}
-
-const UNCLEAR_PAYMENT = createPhrasePattern([
-  '(?:part(?:ly|ially)?|half)[ -]pa(?:id|yment)',
-  'paid (?:half|part|(?:for )?delivery)',
-  'paid(?= \\S+ (?:out )?of )',
-  'delivery(?: fee)? paid',
-  '(?:plus |\\+ ?|excl(?:uding|\\.)? |without )delivery',
-  '^ ?(?:plus |\\+ ?)\\d+(?: (?:for )?delivery|(?= ?(?:$|[,;|])))',
-  'deposit|refund(?:ed)?|discount',
-  'paid ?\\?',
-  '^ ?each',
-]);
-const UNPAID = createPhrasePattern([
-  "(?:not?|never|(?:has|have|is|did)n['’]?t)(?: yet| been| fully)* paid(?: yet)?",
-  '(?:to be paid|will pay|pay(?:ment|s)?|paid|cash|momo) (?:on|upon) (?:delivery|arrival)',
-  '(?:(?:will|to) pay|paying) (?:(?:with|by|in) )?cash|(?:will pay|payment pending)(?= ?(?:$|[,;|)]))',
-  'will pay(?= when | once )',
-  'unpaid|to be paid|yet to pay|(?<!no )cod|pod',
-]);
-const PAID = createPhrasePattern([
-  '(?:(?:already|has|fully|momo|items?) |pre-?)?paid' +
-    '(?: (?:(?:via|by|with|on|through) )?(?:momo|mobile money|card|bank|cash|online))?' +
-    '(?: already| in full)?',
-  'payment (?:made|received|done|confirmed)|settled',
-  "(?:don['’]?t|do not) (?:collect|take)(?: any)? ?(?:money|cash|thing)",
-  'no (?:cod|cash)|nothing to collect|(?<=^ ?|[,|–-] ?)(?:pd|free)(?= ?$)',
-]);
-/** Without "paid", "MoMo" does not say whether the money has arrived. */
-const MOBILE_MONEY = /^ ?momo\b/gi;
-
-const CANCELLED = createPhrasePattern(['(?<!not )(?:order )?cancell?ed', '(?<=^|[,|(-] ?)cancel']);
-
-const PAYMENT_WORD =
-  /\b(?:pay(?:s|ing|ment)?|money|momo|on credit|transferred)\b(?! (?:vendor|agent|shop|joint|kiosk|stand|num|no\b|name))/i;
-
 export const BARE_NUMBER = new RegExp(`^-?${NUMBER}$|^\\d{1,2} \\d{3}(?:[.,]\\d\\d?)?$`);
 
 export function findMarkedAmount(text: string): string | null {
   return MARKED_AMOUNT_PATTERN.exec(text)?.[0] ?? null;
 }
 
-/** True when text that `extractPayments` left over still says something about the payment. */
-export function mentionsPayment(text: string): boolean {
-  return PAYMENT_WORD.test(text);
-}
-
-/** Extracts amounts that a currency or a word marks, and words such as "paid". */
-export function extractPayments(tokens: readonly Token[]): Token[] {
-  const steps: [RegExp, TokenKind][] = [
+/** Extracts the amounts that a currency or a word marks. */
+export function extractAmounts(tokens: readonly Token[]): Token[] {
+  return extractMatches(tokens, [
     [UNIT_PRICE_SIGN, 'unclearPayment'],
     [DUE_AMOUNT, 'due'],
     [DELIVERY_FEE, 'fee'],
     [CUED_AMOUNT, 'amount'],
     [AMOUNT_AFTER_VERB, 'amount'],
     [INFORMAL_AMOUNT, 'amount'],
-    [UNCLEAR_PAYMENT, 'unclearPayment'],
-    [UNPAID, 'unpaid'],
-    [PAID, 'paid'],
-    [MOBILE_MONEY, 'unclearPayment'],
-    [CANCELLED, 'cancelled'],
-  ];
-  return steps.reduce(
-    (result, [pattern, kind]) =>
-      extractTokens(result, pattern, (match) => [{ kind, text: match[1] ?? match[2] ?? match[0] }]),
-    [...tokens],
-  );
+  ]);
 }
