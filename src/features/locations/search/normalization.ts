@@ -2,6 +2,8 @@ import { splitWords } from '@/utils/words';
 
 import { CANONICAL_WORDS, isCommonWord, STOP_WORDS } from './vocabulary';
 
+export { splitWords };
+
 export function getCanonicalWord(word: string): string {
   return CANONICAL_WORDS.get(word) ?? word;
 }

@@ -1,7 +1,6 @@
-import { splitWords } from '@/utils/words';
 import { calculateHaversineKm } from '@domain/geo';
 
-import { getCanonicalWord, isDistinctiveWord } from './normalization';
+import { getCanonicalWord, isDistinctiveWord, splitWords } from './normalization';
 import { calculateProminence, isMajorPlace } from './prominence';
 import type { Place, PlaceEntry, PlaceIndex } from './types';
 import { CONNECTOR_WORDS, isCommonWord, STOP_WORDS } from './vocabulary';

@@ -39,8 +39,12 @@ const DELIVERY_FEE = new RegExp(
 );
 /** In "2 x 45gh" and "3 packs @ 45gh" the amount may be the price of one. */
 const UNIT_PRICE_SIGN = new RegExp(
-  `(?:(?<=\\d ?)[x×]|(?<=\\b(?:[2-9]|[1-9]\\d) [a-z ]{0,30})@)(?= ?${MARKED_AMOUNT})|` +
-    `(?<=${MARKED_AMOUNT} ?)[x×] ?\\d{1,2}\\b`,
+  [
+    // Each sign precedes its lookbehind, which would otherwise run at every character.
+    `[x×](?<=\\d ?.)(?= ?${MARKED_AMOUNT})`,
+    `@(?<=\\b(?:[2-9]|[1-9]\\d) [a-z ]{0,30}.)(?= ?${MARKED_AMOUNT})`,
+    `[x×](?<=${MARKED_AMOUNT} ?.) ?\\d{1,2}\\b`,
+  ].join('|'),
   'gi',
 );
 const MARKED_AMOUNT_PATTERN = new RegExp(MARKED_AMOUNT, 'i');
