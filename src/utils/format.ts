@@ -5,6 +5,14 @@ export { formatInternationalPhoneNumber, formatPhoneNumber } from '@domain/phone
 
 export const CURRENCY_SYMBOL = 'GH₵';
 
+/** Stands in for a figure that is unknown or undefined. */
+export const UNKNOWN_VALUE = '–';
+
+/** ['Osu', null, '6.5 km'] → "Osu · 6.5 km". */
+export function joinDetails(details: readonly (string | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 /** 1245 → "1,245". */
 export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -24,3 +24,11 @@ export function splitWords(text: string): string[] {
       .match(/[a-z]+|\d+/g) ?? []
   );
 }
+
+/** True when each of `prefixes` starts one of `words`, in any order. */
+export function matchesWordPrefixes(
+  words: readonly string[],
+  prefixes: readonly string[],
+): boolean {
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}

@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Skeleton, Text } from '@/components/ui';
 import { radii, spacing } from '@/design-system';
 import type { Batch } from '@/store/api';
-import { createCountOptions, formatAmount, formatCount } from '@/utils/format';
+import {
+  createCountOptions,
+  formatAmount,
+  formatCount,
+  joinDetails,
+  UNKNOWN_VALUE,
+} from '@/utils/format';
 
 import { BatchStatusBadge } from './BatchStatusBadge';
 import { StopProgressBar } from './StopProgressBar';
@@ -42,7 +48,7 @@ export function BatchCard({ batch, details, onPress }: BatchCardProps): ReactEle
           <BatchStatusBadge status={batch.status} />
         </View>
         <Text variant="caption" color="textSecondary">
-          {[stopCountText, ...details].join(' · ')}
+          {joinDetails([stopCountText, ...details])}
         </Text>
       </View>
       {!isDraft && <StopProgressBar batch={batch} />}
@@ -98,7 +104,7 @@ function Amount({ label, amount }: { label: string; amount: number | null }): Re
     <Text variant="caption" color="textSecondary">
       {label}{' '}
       <Text variant="captionStrong" tabular>
-        {amount === null ? '–' : formatAmount(amount)}
+        {amount === null ? UNKNOWN_VALUE : formatAmount(amount)}
       </Text>
     </Text>
   );

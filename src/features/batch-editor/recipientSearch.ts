@@ -1,7 +1,7 @@
 import { removePhoneSeparators } from '@domain/phone';
 
 import type { Recipient } from '@/store/api';
-import { splitWords } from '@/utils/words';
+import { matchesWordPrefixes, splitWords } from '@/utils/words';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -58,9 +58,7 @@ export function searchRecipientsByName(
 ): Recipient[] {
   const queryWords = splitWords(query);
   if (queryWords.length === 0) return [];
-  return selectSuggestions(index, ({ nameWords }) =>
-    queryWords.every((queryWord) => nameWords.some((word) => word.startsWith(queryWord))),
-  );
+  return selectSuggestions(index, ({ nameWords }) => matchesWordPrefixes(nameWords, queryWords));
 }
 
 /** Returns the most recent recipients whose number is not in `excludedPhones`. */

@@ -1,4 +1,5 @@
 import type { DailyStopCounts, Dashboard } from '@/store/api';
+import { UNKNOWN_VALUE } from '@/utils/format';
 
 type DayPart = 'morning' | 'afternoon' | 'evening';
 
@@ -9,7 +10,7 @@ export function getDayPart(hour: number): DayPart {
 
 /** 0.96 → "96%", and null → a dash. Rounding never hides the only failure or the only delivery. */
 export function formatSuccessRate(successRate: number | null): string {
-  if (successRate === null) return '–';
+  if (successRate === null) return UNKNOWN_VALUE;
   const percent = Math.round(successRate * 100);
   const isMixed = successRate > 0 && successRate < 1;
   return `${isMixed ? Math.min(99, Math.max(1, percent)) : percent}%`;

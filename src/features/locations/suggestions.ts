@@ -1,5 +1,7 @@
 import type { Point } from '@domain/geo';
 
+import { matchesWordPrefixes } from '@/utils/words';
+
 import { findLocationInText, type ParsedLocation } from './parsing';
 import {
   selectPlace,
@@ -68,9 +70,7 @@ export function suggestRecentAddresses(
 ): RecentAddress[] {
   const prefixes = splitWords(searchText);
   return addresses
-    .filter(({ words }) =>
-      prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
-    )
+    .filter(({ words }) => matchesWordPrefixes(words, prefixes))
     .slice(0, prefixes.length > 0 ? MAX_MATCHING_ADDRESS_COUNT : MAX_RECENT_ADDRESS_COUNT)
     .map(({ address }) => address);
 }

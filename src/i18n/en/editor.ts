@@ -2,7 +2,6 @@ export const editor = {
   title: { new: 'New batch', existing: 'Edit draft' },
   stopCount_one: '{{formattedCount}} stop',
   stopCount_other: '{{formattedCount}} stops',
-  unknownValue: '—',
   addStop: 'Add stop',
   pasteList: 'Paste a list',
   saveDraft: 'Save draft',

@@ -6,14 +6,10 @@ import { LocationCard } from '@/components/business/LocationCard';
 import { Notice, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { StopDetail } from '@/store/api';
-import { formatAmount, formatDistance, formatPhoneNumber } from '@/utils/format';
+import { formatAmount, formatDistance, formatPhoneNumber, joinDetails } from '@/utils/format';
 
 import { CallButton } from './CallButton';
 import { StopCash } from './CashCard';
-
-function joinDetails(details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function StopSummary({ stop }: { stop: StopDetail }): ReactElement {
   const { t } = useTranslation('batches');

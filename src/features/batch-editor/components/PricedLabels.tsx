@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { formatAmount } from '@/utils/format';
+import { formatAmount, UNKNOWN_VALUE } from '@/utils/format';
 
 /** At the normal text size. */
 const MIN_LABEL_WIDTH = 96;
@@ -36,7 +36,7 @@ export function PricedLabels({
           {title}
         </Text>
         <Text variant="bodyStrong" tabular>
-          {cost === undefined ? t('unknownValue') : formatAmount(cost)}
+          {cost === undefined ? UNKNOWN_VALUE : formatAmount(cost)}
         </Text>
       </View>
       <View style={styles.line}>

@@ -8,7 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Metric } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { formatAmount, formatDistance } from '@/utils/format';
+import { formatAmount, formatDistance, UNKNOWN_VALUE } from '@/utils/format';
 
 import type { StopFormApi } from '../hooks/useStopForm';
 
@@ -37,14 +37,14 @@ export function StopPriceSummary({
         testID="stop-distance"
         size="large"
         label={t('form.distance')}
-        value={distanceKm === null ? t('unknownValue') : formatDistance(distanceKm)}
+        value={distanceKm === null ? UNKNOWN_VALUE : formatDistance(distanceKm)}
       />
       <Metric
         testID="stop-cost"
         size="large"
         align="right"
         label={t('form.cost')}
-        value={cost === null ? t('unknownValue') : formatAmount(cost)}
+        value={cost === null ? UNKNOWN_VALUE : formatAmount(cost)}
       />
     </View>
   );

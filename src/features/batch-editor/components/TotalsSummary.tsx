@@ -6,7 +6,7 @@ import { Icon, Metric, Skeleton, SkeletonGroup, Text, Touchable } from '@/compon
 import { sizes, spacing } from '@/design-system';
 import type { ServiceArea } from '@/hooks/useServiceArea';
 import { calculateTotalCod, type Draft } from '@/store/slices/drafts';
-import { createCountOptions, formatAmount } from '@/utils/format';
+import { createCountOptions, formatAmount, UNKNOWN_VALUE } from '@/utils/format';
 
 import { CostBreakdownSheet } from './CostBreakdownSheet';
 
@@ -27,7 +27,7 @@ export function TotalsSummary({ draft, area, totalCost }: TotalsSummaryProps): R
   const costLabel = t('totals.cost', {
     stops: t('stopCount', createCountOptions(draft.stops.length)),
   });
-  const costText = totalCost === undefined ? t('unknownValue') : formatAmount(totalCost);
+  const costText = totalCost === undefined ? UNKNOWN_VALUE : formatAmount(totalCost);
   const codText = formatAmount(calculateTotalCod(draft));
   const isLong = costText.length + codText.length > MAX_LARGE_CHARACTER_COUNT;
 

@@ -5,7 +5,7 @@ import { Icon, ListItem, type IconName } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/design-system';
 import { useAppSelector } from '@/store/hooks';
 import { NEW_STOP_FORM_KEY, selectStopForms, type Draft } from '@/store/slices/drafts';
-import { createCountOptions } from '@/utils/format';
+import { createCountOptions, joinDetails } from '@/utils/format';
 
 import { openImport, openStopForm } from '../draftRoutes';
 
@@ -46,9 +46,7 @@ export function UnfinishedWork({ draft, disabled }: UnfinishedWorkProps): ReactE
           key={formKey}
           icon="create-outline"
           title={getFormTitle(formKey)}
-          subtitle={[values.recipientName.trim(), t('unfinished.stopHint')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails([values.recipientName.trim(), t('unfinished.stopHint')])}
           disabled={disabled}
           onPress={() =>
             openStopForm(draft.id, formKey === NEW_STOP_FORM_KEY ? undefined : formKey)

@@ -8,15 +8,13 @@ import { Badge, Button, Card, Chip, Icon, Metric, Notice, Text } from '@/compone
 import { spacing } from '@/design-system';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Zone } from '@/store/api';
-import { formatAmount, formatCoordinates, formatDistance } from '@/utils/format';
+import { formatAmount, formatCoordinates, formatDistance, UNKNOWN_VALUE } from '@/utils/format';
 
 import { useSelectionLabels } from '../hooks/useSelectionLabels';
 import type { PickerArea } from '../pickerArea';
 import { createPickedLocation, type PickedLocation, type PinSelection } from '../pinSelection';
 import type { PlaceIndex } from '../search';
 import { PanelFrame } from './PanelFrame';
-
-const UNKNOWN_VALUE = '–';
 
 function PriceCard({ price }: { price: StopPrice | null }): ReactElement {
   const { t } = useTranslation('locations');

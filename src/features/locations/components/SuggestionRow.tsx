@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListItem, type IconName } from '@/components/ui';
 import type { Tone } from '@/design-system';
-import { formatDistance } from '@/utils/format';
+import { formatDistance, joinDetails } from '@/utils/format';
 
 import { CATEGORY_ICONS, isKnownCategory } from '../categoryIcons';
 import type { Place } from '../search';
@@ -45,7 +45,7 @@ export function PlaceRow({ place, ...rowProps }: PlaceRowProps): ReactElement {
     <SuggestionRow
       icon={category ? CATEGORY_ICONS[category] : 'location-outline'}
       title={place.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       point={place}
       {...rowProps}
     />

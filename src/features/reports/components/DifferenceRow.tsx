@@ -8,7 +8,7 @@ import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, spacing } from '@/design-system';
 import type { PaymentDifference } from '@/store/api';
 import { formatDate } from '@/utils/dates';
-import { formatAmount } from '@/utils/format';
+import { formatAmount, joinDetails } from '@/utils/format';
 
 interface DifferenceRowProps {
   difference: PaymentDifference;
@@ -49,7 +49,7 @@ export function DifferenceRow({ difference, heroName }: DifferenceRowProps): Rea
           })}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       <Icon name="chevron-forward" size={16} color="textSecondary" />

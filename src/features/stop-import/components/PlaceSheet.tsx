@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import { formatPlaceAddress, isApproximatePlace } from '@/features/locations';
 import type { ImportPin } from '@/store/slices/drafts';
-import { formatAmount, formatDistance } from '@/utils/format';
+import { formatAmount, formatDistance, joinDetails } from '@/utils/format';
 
 import { createPin } from '../review/resolvePin';
 import type { RowSheetProps } from './rowSheetProps';
@@ -35,7 +35,7 @@ export function PlaceSheet({
       {
         icon: note ? 'time-outline' : 'location-outline',
         label,
-        description: details.filter(Boolean).join(' · '),
+        description: joinDetails(details),
         onPress: () => edits.saveRows([{ ...row, pin }]),
       },
     ];

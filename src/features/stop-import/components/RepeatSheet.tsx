@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ModalSheet, Text } from '@/components/ui';
 import type { ImportRow } from '@/store/slices/drafts';
-import { createCountOptions } from '@/utils/format';
+import { createCountOptions, joinDetails } from '@/utils/format';
 
 import { describeProblem, formatCod, formatContact, formatLine } from '../review/rowText';
 import type { RowSheetProps } from './rowSheetProps';
@@ -22,7 +22,7 @@ function OrderCard({ caption, order }: { caption: string; order: Order }): React
       </Text>
       <Text variant="bodyStrong">{order.recipientName}</Text>
       <Text color="textSecondary">{formatContact(order)}</Text>
-      <Text>{[formatCod(t, order), order.itemDescription].filter(Boolean).join(' · ')}</Text>
+      <Text>{joinDetails([formatCod(t, order), order.itemDescription])}</Text>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { createThemedStyles, sizes, spacing, type Tone } from '@/design-system';
-import { formatAmount } from '@/utils/format';
+import { formatAmount, joinDetails } from '@/utils/format';
 
 import { getPin, type ReviewedRow } from '../review/reviewRows';
 import { getRowAction, type RowAction } from '../review/rowActions';
@@ -40,7 +40,7 @@ function ReadyDetails({ reviewedRow: { row, price } }: { reviewedRow: ReviewedRo
   const { fontScale } = useWindowDimensions();
   const labelStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH * fontScale };
   const pin = getPin(row);
-  const extras = [row.itemDescription, row.instructions].filter(Boolean).join(' · ');
+  const extras = joinDetails([row.itemDescription, row.instructions]);
   return (
     <>
       <View style={styles.line}>

@@ -2,7 +2,7 @@ import { removePhoneSeparators } from '@domain/phone';
 import type { TFunction } from 'i18next';
 
 import type { ImportPin, ImportRow } from '@/store/slices/drafts/importRow';
-import { formatAmount, formatPhoneNumber } from '@/utils/format';
+import { formatAmount, formatPhoneNumber, joinDetails } from '@/utils/format';
 
 import type { ProblemCode, ReviewedRow } from './reviewRows';
 
@@ -10,20 +10,16 @@ type Translate = TFunction<'stopImport'>;
 
 const LOCAL_PHONE_DIGIT_COUNT = 10;
 
-function joinParts(parts: readonly string[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function formatLine(t: Translate, { listNumber, lineNumber }: ImportRow): string {
   return t(listNumber > 1 ? 'row.listLine' : 'row.line', { listNumber, lineNumber });
 }
 
 export function formatRowTitle(t: Translate, row: ImportRow): string {
-  return joinParts([formatLine(t, row), row.recipientName]);
+  return joinDetails([formatLine(t, row), row.recipientName]);
 }
 
 export function formatContact(row: Pick<ImportRow, 'recipientPhone' | 'addressText'>): string {
-  return joinParts([formatPhoneNumber(row.recipientPhone), row.addressText]);
+  return joinDetails([formatPhoneNumber(row.recipientPhone), row.addressText]);
 }
 
 export function formatCod(t: Translate, row: Pick<ImportRow, 'codStatus' | 'codAmount'>): string {
