@@ -3,6 +3,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { BrandGradient } from './BrandGradient';
 export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { CompactFontScale } from './CompactFontScale';

@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/layout';
-import { ActionSheet, Button, type IconName } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { ActionSheet, ButtonRow, type IconName } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useVendor } from '@/hooks/useVendor';
 import type { Batch, StopList } from '@/store/api';
@@ -70,19 +68,15 @@ export function BatchControls(props: BatchControlsProps): ReactElement {
     <>
       {bar.length > 0 && (
         <ActionBar hint={bar.map(getDisabledText).find(Boolean)}>
-          <View style={styles.buttons}>
-            {bar.map((action, index) => (
-              <Button
-                key={action}
-                variant={index === bar.length - 1 ? 'primary' : 'secondary'}
-                label={t(`actions.${action}`)}
-                disabled={getDisabledText(action) !== undefined}
-                loading={action === 'edit' && isOpening}
-                style={styles.button}
-                onPress={() => runAction(action)}
-              />
-            ))}
-          </View>
+          <ButtonRow
+            buttons={bar.map((action, index) => ({
+              variant: index === bar.length - 1 ? 'primary' : 'secondary',
+              label: t(`actions.${action}`),
+              disabled: getDisabledText(action) !== undefined,
+              loading: action === 'edit' && isOpening,
+              onPress: () => runAction(action),
+            }))}
+          />
         </ActionBar>
       )}
       <ActionSheet
@@ -123,8 +117,3 @@ export function BatchControls(props: BatchControlsProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

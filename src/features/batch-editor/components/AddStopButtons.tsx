@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ButtonRow } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 
 import { openImport, openStopForm } from '../draftRoutes';
-import { ButtonRow } from './ButtonRow';
 
 interface AddStopButtonsProps {
   draftId: string;
@@ -18,18 +18,20 @@ export function AddStopButtons({ draftId, disabled }: AddStopButtonsProps): Reac
   return (
     <View style={styles.container}>
       <ButtonRow
-        left={{
-          ...sharedProps,
-          icon: 'add',
-          label: t('addStop'),
-          onPress: () => openStopForm(draftId),
-        }}
-        right={{
-          ...sharedProps,
-          icon: 'clipboard-outline',
-          label: t('pasteList'),
-          onPress: () => openImport(draftId, 'clipboard'),
-        }}
+        buttons={[
+          {
+            ...sharedProps,
+            icon: 'add',
+            label: t('addStop'),
+            onPress: () => openStopForm(draftId),
+          },
+          {
+            ...sharedProps,
+            icon: 'clipboard-outline',
+            label: t('pasteList'),
+            onPress: () => openImport(draftId, 'clipboard'),
+          },
+        ]}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { ActionBar, FormScrollView, Header, Screen } from '@/components/layout';
-import { IconButton, Notice } from '@/components/ui';
+import { ButtonRow, IconButton, Notice } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useServiceArea } from '@/hooks/useServiceArea';
@@ -22,7 +22,6 @@ import { useDraftLock } from '../hooks/useDraftLock';
 import { useStopActions } from '../hooks/useStopActions';
 import { useStopForm } from '../hooks/useStopForm';
 import { convertFormToStop } from '../stopFormValues';
-import { ButtonRow } from './ButtonRow';
 import { OrderFields } from './OrderFields';
 import { RecipientFields, type SuggestingField } from './RecipientFields';
 import { StopLocationField } from './StopLocationField';
@@ -142,17 +141,19 @@ export function StopForm({ draft, cityId, stopId, onRestart }: StopFormProps): R
       <ActionBar hint={lock ? t(`lock.${lock}`) : undefined}>
         <StopPriceSummary form={form} pickup={draft.pickup} tariff={tariff} />
         <ButtonRow
-          left={{
-            variant: 'secondary',
-            label: t('form.saveAndAdd'),
-            disabled: lock !== null,
-            onPress: () => submitForm('addAnother'),
-          }}
-          right={{
-            label: t('form.save'),
-            disabled: lock !== null,
-            onPress: () => submitForm('leave'),
-          }}
+          buttons={[
+            {
+              variant: 'secondary',
+              label: t('form.saveAndAdd'),
+              disabled: lock !== null,
+              onPress: () => submitForm('addAnother'),
+            },
+            {
+              label: t('form.save'),
+              disabled: lock !== null,
+              onPress: () => submitForm('leave'),
+            },
+          ]}
         />
       </ActionBar>
     </Screen>

@@ -2,14 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/layout';
-import { FieldError } from '@/components/ui';
+import { ButtonRow, FieldError } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ServiceArea } from '@/hooks/useServiceArea';
 import { calculateTotalCost, type Draft } from '@/store/slices/drafts';
 
 import type { DraftLock } from '../hooks/useDraftLock';
 import type { SubmitFlow } from '../hooks/useSubmitFlow';
-import { ButtonRow } from './ButtonRow';
 import { SubmitSheet } from './SubmitSheet';
 import { TotalsSummary } from './TotalsSummary';
 
@@ -48,18 +47,20 @@ export function SubmitBar({
       <TotalsSummary draft={draft} area={area} totalCost={totalCost} />
       {flow.error && !blocker ? <FieldError message={flow.error} /> : null}
       <ButtonRow
-        left={{
-          variant: 'secondary',
-          label: t('saveDraft'),
-          disabled: lock !== null || isBusy || flow.isSubmitting,
-          onPress: onSaveDraft,
-        }}
-        right={{
-          label: t('submit.action'),
-          disabled: blocker !== undefined || isBusy,
-          loading: flow.isSubmitting,
-          onPress: () => totalCost !== undefined && flow.requestSubmit(totalCost),
-        }}
+        buttons={[
+          {
+            variant: 'secondary',
+            label: t('saveDraft'),
+            disabled: lock !== null || isBusy || flow.isSubmitting,
+            onPress: onSaveDraft,
+          },
+          {
+            label: t('submit.action'),
+            disabled: blocker !== undefined || isBusy,
+            loading: flow.isSubmitting,
+            onPress: () => totalCost !== undefined && flow.requestSubmit(totalCost),
+          },
+        ]}
       />
       <SubmitSheet draft={draft} flow={flow} blocker={blocker} />
     </ActionBar>

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { LocationCard } from '@/components/business/LocationCard';
-import { Button, Card, ModalSheet, Notice, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { ButtonRow, Card, ModalSheet, Notice, Text } from '@/components/ui';
 import { formatAmount, formatDistance } from '@/utils/format';
 
 import { applyRowForm, getRowFormValues, type RowFormValues } from '../review/editRow';
@@ -66,15 +64,12 @@ export function EditRowSheet({
         title={formatLine(t, row)}
         onClose={hasChanges ? () => setStep('discard') : onClose}
         footer={
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label={t('removeRow')}
-              style={styles.button}
-              onPress={removeRow}
-            />
-            <Button label={t('edit.save')} style={styles.button} onPress={() => saveRow()} />
-          </View>
+          <ButtonRow
+            buttons={[
+              { variant: 'secondary', label: t('removeRow'), onPress: removeRow },
+              { label: t('edit.save'), onPress: () => saveRow() },
+            ]}
+          />
         }
       >
         {rowProblem && (
@@ -130,8 +125,3 @@ export function EditRowSheet({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

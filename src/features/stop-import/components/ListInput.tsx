@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar, FormScrollView } from '@/components/layout';
-import { Button, Card, Notice, Text, TextField } from '@/components/ui';
+import { Button, ButtonRow, Card, Notice, Text, TextField } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { formatCount } from '@/utils/format';
 
@@ -50,22 +50,22 @@ export function ListInput({
           inputStyle={styles.input}
           onChangeText={onChangeText}
         />
-        <View style={styles.buttons}>
-          <Button
-            variant="tinted"
-            icon="clipboard-outline"
-            label={t('input.paste')}
-            style={styles.button}
-            onPress={listImport.importClipboard}
-          />
-          <Button
-            variant="tinted"
-            icon="document-outline"
-            label={t('openFile')}
-            style={styles.button}
-            onPress={listImport.importFile}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: 'tinted',
+              icon: 'clipboard-outline',
+              label: t('input.paste'),
+              onPress: listImport.importClipboard,
+            },
+            {
+              variant: 'tinted',
+              icon: 'document-outline',
+              label: t('openFile'),
+              onPress: listImport.importFile,
+            },
+          ]}
+        />
         <Card style={styles.example}>
           <Text variant="bodyStrong">{t('input.exampleTitle')}</Text>
           <Text variant="caption">{t('input.example')}</Text>
@@ -86,7 +86,5 @@ export function ListInput({
 
 const styles = StyleSheet.create({
   input: { height: 140 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
   example: { gap: spacing.sm },
 });

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/layout';
-import { Button, Chip, ChipRow, EmptyView } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { ButtonRow, Chip, ChipRow, EmptyView } from '@/components/ui';
 import type { Draft } from '@/store/slices/drafts';
 import { createCountOptions } from '@/utils/format';
 
@@ -47,6 +45,11 @@ export function ListReview({
   );
   const { all, ready, unresolved } = rowsByFilter;
   const selectedRow = selection && all.find(({ row }) => row.id === selection.rowId);
+
+  function addReadyRows(): void {
+    edits.addStops(ready.map(({ row }) => row));
+    onDone();
+  }
 
   function formatHint(): string {
     if (ready.length === 0) return t('hint.noneReady');
@@ -93,23 +96,16 @@ export function ListReview({
         />
       )}
       <ActionBar hint={formatHint()}>
-        <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label={t('pasteAnother')}
-            style={styles.button}
-            onPress={onPasteAnother}
-          />
-          <Button
-            label={t('addStops', createCountOptions(ready.length))}
-            disabled={ready.length === 0}
-            style={styles.button}
-            onPress={() => {
-              edits.addStops(ready.map(({ row }) => row));
-              onDone();
-            }}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            { variant: 'secondary', label: t('pasteAnother'), onPress: onPasteAnother },
+            {
+              label: t('addStops', createCountOptions(ready.length)),
+              disabled: ready.length === 0,
+              onPress: addReadyRows,
+            },
+          ]}
+        />
       </ActionBar>
       {selection && selectedRow && (
         <RowSheet
@@ -125,8 +121,3 @@ export function ListReview({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});
