@@ -24,6 +24,7 @@ export { useModalPresentation, waitForModalDismissal } from './modalPresentation
 export { ModalSheet } from './ModalSheet';
 export { Notice } from './Notice';
 export { Photo } from './Photo';
+export { ProgressBar } from './ProgressBar';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

@@ -16,9 +16,9 @@ export function formatSuccessRate(successRate: number | null): string {
   return `${isMixed ? Math.min(99, Math.max(1, percent)) : percent}%`;
 }
 
-/** Returns `part` as a style percentage of `whole`, at most 100%. */
-export function getPercentage(part: number, whole: number): `${number}%` {
-  return `${part > 0 ? Math.min(1, part / whole) * 100 : 0}%`;
+/** Returns `part` as a fraction of `whole`, at most 1. */
+export function getFraction(part: number, whole: number): number {
+  return part > 0 ? Math.min(1, part / whole) : 0;
 }
 
 type StopCounts = Omit<DailyStopCounts, 'date'>;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BrandGradient, Card, Icon, Metric, Text, Touchable } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/design-system';
+import { BrandGradient, Card, Icon, Metric, ProgressBar, Text, Touchable } from '@/components/ui';
+import { createThemedStyles, spacing } from '@/design-system';
 import type { Dashboard } from '@/store/api';
 import { createCountOptions, formatAmount, formatCount } from '@/utils/format';
 
-import { getPercentage } from '../figures';
+import { getFraction } from '../figures';
 
 interface CashCardProps {
   figures: Dashboard;
@@ -38,9 +38,12 @@ export function CashCard({ figures, onPress }: CashCardProps): ReactElement {
         >
           {formatAmount(codCollected)}
         </Text>
-        <View style={styles.track}>
-          <View style={[styles.progress, { width: getPercentage(codCollected, codExpected) }]} />
-        </View>
+        <ProgressBar
+          fraction={getFraction(codCollected, codExpected)}
+          color="accent"
+          trackColor="gradientTrack"
+          style={styles.progress}
+        />
         <Text variant="caption" color="onGradientSecondary" tabular>
           {t('metrics.codExpected', { amount: formatAmount(codExpected) })}
         </Text>
@@ -99,14 +102,7 @@ export function CompactCashCard({ figures, onPress }: CashCardProps): ReactEleme
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: 18, borderRadius: 20 },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  track: {
-    height: 6,
-    marginTop: spacing.sm,
-    marginBottom: 6,
-    borderRadius: radii.full,
-    backgroundColor: colors.gradientTrack,
-  },
-  progress: { height: '100%', borderRadius: radii.full, backgroundColor: colors.accent },
+  progress: { marginTop: spacing.sm, marginBottom: 6 },
   footer: {
     flexDirection: 'row',
     gap: spacing.md,

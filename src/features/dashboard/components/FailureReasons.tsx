@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, SectionHeader, Text } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/design-system';
+import { Card, Icon, ProgressBar, SectionHeader, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
 import type { Period } from '@/features/batches';
 import type { FailureReasonCount } from '@/store/api';
 import { createCountOptions } from '@/utils/format';
-
-import { getPercentage } from '../figures';
 
 interface FailureReasonsProps {
   reasons: FailureReasonCount[];
@@ -17,7 +15,6 @@ interface FailureReasonsProps {
 
 export function FailureReasons({ reasons, period }: FailureReasonsProps): ReactElement {
   const { t } = useTranslation(['dashboard', 'batches', 'history']);
-  const styles = useStyles();
   const failedCount = reasons.reduce((total, { count }) => total + count, 0);
 
   return (
@@ -43,9 +40,11 @@ export function FailureReasons({ reasons, period }: FailureReasonsProps): ReactE
                 {t('failures.count', createCountOptions(count))}
               </Text>
             </View>
-            <View style={styles.track}>
-              <View style={[styles.share, { width: getPercentage(count, failedCount) }]} />
-            </View>
+            <ProgressBar
+              fraction={count / failedCount}
+              color="danger"
+              trackColor="surfaceDisabled"
+            />
           </View>
         ))}
       </Card>
@@ -53,17 +52,10 @@ export function FailureReasons({ reasons, period }: FailureReasonsProps): ReactE
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const styles = StyleSheet.create({
   section: { gap: 10, marginTop: spacing.sm },
   card: { gap: 14 },
   reason: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  track: { height: 6, borderRadius: radii.full, backgroundColor: colors.surfaceDisabled },
-  share: {
-    height: '100%',
-    minWidth: 6,
-    borderRadius: radii.full,
-    backgroundColor: tones.danger.foreground,
-  },
-}));
+});

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/layout';
-import { Button, Text } from '@/components/ui';
-import { createThemedStyles, radii, sizes, spacing } from '@/design-system';
+import { Button, ProgressBar, Text } from '@/components/ui';
+import { sizes, spacing } from '@/design-system';
 
 import { ReviewSkeleton } from './ReviewSkeleton';
 
@@ -21,7 +21,6 @@ export function ImportProgress({
   onCancel,
 }: ImportProgressProps): ReactElement {
   const { t } = useTranslation(['stopImport', 'common']);
-  const styles = useStyles();
   const percent = Math.round(fraction * 100);
   const label = t(isWaiting ? 'progress.preparing' : 'progress.reading');
 
@@ -44,9 +43,7 @@ export function ImportProgress({
             {isWaiting ? '' : t('progress.percent', { percent })}
           </Text>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar fraction={fraction} color="primary" trackColor="border" />
       </View>
       <ReviewSkeleton />
       <ActionBar>
@@ -56,7 +53,7 @@ export function ImportProgress({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   progress: {
     gap: spacing.sm,
     paddingHorizontal: sizes.screenPadding,
@@ -64,11 +61,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.full,
-    backgroundColor: colors.border,
-  },
-  bar: { height: '100%', backgroundColor: colors.primary },
-}));
+});
