@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/layout';
 import { ActionSheet, ButtonRow, type IconName } from '@/components/ui';
+import { useIsApproved } from '@/hooks/useIsApproved';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useVendor } from '@/hooks/useVendor';
 import type { Batch, StopList } from '@/store/api';
 
 import { getBatchActions, getDisabledReason, type BatchAction } from '../batchActions';
@@ -44,7 +44,7 @@ export function BatchControls(props: BatchControlsProps): ReactElement {
   const failedStops = stops.filter(({ status }) => status === 'failed');
   const conditions = {
     isOnline: useIsOnline(),
-    isApproved: useVendor()?.approvalStatus === 'approved',
+    isApproved: useIsApproved(),
     // An older list may lack a failure, or be that of an earlier edit of the draft.
     hasStops: stopList !== undefined && stopList.batchVersion >= batch.version,
   };

@@ -6,9 +6,9 @@ import { Header, Screen } from '@/components/layout';
 import { Button, IconButton, SearchField } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsApproved } from '@/hooks/useIsApproved';
 import { useStartDraft } from '@/hooks/useStartDraft';
 import { useToday } from '@/hooks/useToday';
-import { useVendor } from '@/hooks/useVendor';
 
 import { isFiltered } from '../batchFilters';
 import { BatchListView, FLOATING_BUTTON_CLEARANCE } from '../components/BatchListView';
@@ -24,7 +24,7 @@ export function BatchesScreen(): ReactElement {
   const { t } = useTranslation('history');
   const today = useToday();
   const startDraft = useStartDraft();
-  const canCreate = useVendor()?.approvalStatus === 'approved';
+  const canCreate = useIsApproved();
   const [chips, setChips] = useState(ALL_BATCHES);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);

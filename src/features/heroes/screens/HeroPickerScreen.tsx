@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
 import { UnavailableView, useBatch, useBatchStops } from '@/features/batch-detail';
-import { useVendor } from '@/hooks/useVendor';
+import { useIsApproved } from '@/hooks/useIsApproved';
 
 import { HeroListSkeleton } from '../components/HeroListSkeleton';
 import { HeroPicker } from '../components/HeroPicker';
@@ -14,7 +14,7 @@ import { HeroPicker } from '../components/HeroPicker';
 export function HeroPickerScreen(): ReactElement {
   const { t } = useTranslation(['heroes', 'errors']);
   const { batchId, submitted } = useLocalSearchParams<{ batchId: string; submitted?: string }>();
-  const isApproved = useVendor()?.approvalStatus === 'approved';
+  const isApproved = useIsApproved();
   const batchResource = useBatch(batchId);
   const stopList = useBatchStops(batchId, batchResource);
   const batch = batchResource.data;
