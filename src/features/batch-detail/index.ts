@@ -1,6 +1,5 @@
 export { UnavailableView } from './components/UnavailableView';
 export { useBatch, useBatchStops } from './hooks/useBatch';
 export { useBatchWrite } from './hooks/useBatchWrite';
-export { useDurationText, useNow } from './hooks/useTime';
 export { BatchDetailScreen } from './screens/BatchDetailScreen';
 export { StopDetailScreen } from './screens/StopDetailScreen';

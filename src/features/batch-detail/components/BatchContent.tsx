@@ -13,7 +13,7 @@ import type { Batch, Stop, StopList } from '@/store/api';
 import { getBatchPickup } from '@/store/sync';
 import { formatCoordinates, formatCount } from '@/utils/format';
 
-import type { Resource } from '../hooks/useBatch';
+import type { Resource } from '../resource';
 import { BatchSummary } from './BatchSummary';
 import { StopListSkeleton } from './Skeletons';
 import { StopRow } from './StopRow';

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, Divider, Icon, Notice, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
+import { useDurationText } from '@/hooks/useDurationText';
+import { useNow } from '@/hooks/useNow';
 import type { Batch, BatchHero } from '@/store/api';
 import { formatPhoneNumber } from '@/utils/format';
 
-import { useDateTimeText, useDurationText, useNow } from '../hooks/useTime';
+import { useDateTimeText } from '../hooks/useDateTimeText';
 import { CallButton } from './CallButton';
 
 /** After this long without acceptance, the card suggests calling or reassigning. */

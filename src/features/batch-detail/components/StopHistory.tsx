@@ -6,7 +6,7 @@ import { Icon, SectionHeader, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
 import type { StopStatusChange } from '@/store/api';
 
-import { useDateTimeText } from '../hooks/useTime';
+import { useDateTimeText } from '../hooks/useDateTimeText';
 import { STOP_TONES } from '../stopTones';
 
 /** Shows `changes`, which are oldest first, with the newest at the top. */

@@ -7,7 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { toApiError } from '@/store/api';
 
-import type { Resource } from '../hooks/useBatch';
+import type { Resource } from '../resource';
 
 interface UnavailableViewProps {
   resource: Resource<unknown>;

@@ -17,7 +17,7 @@ import { StopSkeleton } from '../components/Skeletons';
 import { StopHistory } from '../components/StopHistory';
 import { StopSummary } from '../components/StopSummary';
 import { UnavailableView } from '../components/UnavailableView';
-import { useStop } from '../hooks/useBatch';
+import { useStop } from '../hooks/useStop';
 import { STOP_TONES } from '../stopTones';
 
 const STATUS_ICONS: Record<StopStatus, IconName> = {

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, ConfirmSheet, Notice } from '@/components/ui';
-import { useBatchWrite, useDurationText, useNow } from '@/features/batch-detail';
+import { useBatchWrite } from '@/features/batch-detail';
+import { useDurationText } from '@/hooks/useDurationText';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
 import { api, type Batch, type Hero } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';

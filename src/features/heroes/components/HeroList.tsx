@@ -5,7 +5,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 
 import { EmptyView, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
-import { useNow } from '@/features/batch-detail';
+import { useNow } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Batch, Hero } from '@/store/api';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Badge, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/design-system';
-import { useDurationText } from '@/features/batch-detail';
+import { useDurationText } from '@/hooks/useDurationText';
 import type { Batch, Hero } from '@/store/api';
 import { formatCount } from '@/utils/format';
 
