@@ -68,18 +68,27 @@ export const api = generatedApi
   });
 
 export const {
-  useCancelBatchMutation,
+  useDeleteAccountMutation,
+  useDeleteBatchMutation,
+  useDeleteVendorPhotoMutation,
   useGetBatchQuery,
+  useGetCashStatementQuery,
+  useGetDashboardQuery,
   useGetStopQuery,
   useGetTariffQuery,
   useGetVendorQuery,
   useListBatchesQuery,
   useListBatchPagesInfiniteQuery,
   useListCitiesQuery,
+  useListHeroesQuery,
   useListRecipientsQuery,
   useListStopsQuery,
   useListZonesQuery,
+  useRegisterDeviceTokenMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
   useSaveVendorMutation,
+  useSaveVendorPhotoMutation,
   useSignInMutation,
   useSignUpMutation,
 } = api;

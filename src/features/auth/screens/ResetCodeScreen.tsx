@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button, FormTextField, Text } from '@/components/ui';
 import { fontFamilies, sizes, textStyles } from '@/design-system';
 import { useToast } from '@/hooks/useToast';
-import { api } from '@/store/api';
+import { useRequestPasswordResetMutation } from '@/store/api';
 
 import type { PasswordResetValues } from '../components/PasswordResetFlow';
 import { ResetStepFrame } from '../components/ResetStepFrame';
@@ -21,7 +21,7 @@ export function ResetCodeScreen(): ReactElement {
   const router = useRouter();
   const { showToast } = useToast();
   const form = useFormContext<PasswordResetValues>();
-  const [requestPasswordReset, { isLoading, error }] = api.useRequestPasswordResetMutation();
+  const [requestPasswordReset, { isLoading, error }] = useRequestPasswordResetMutation();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const email = normalizeEmail(form.getValues('email'));
 

@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFieldRules } from '@/hooks/useFieldRules';
 import { useToast } from '@/hooks/useToast';
-import { api, toApiError, useSignInMutation } from '@/store/api';
+import { toApiError, useResetPasswordMutation, useSignInMutation } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/session';
 
@@ -28,7 +28,7 @@ export function ResetPasswordScreen(): ReactElement {
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const form = useFormContext<PasswordResetValues>();
-  const [resetPassword, { isLoading, isSuccess, error }] = api.useResetPasswordMutation();
+  const [resetPassword, { isLoading, isSuccess, error }] = useResetPasswordMutation();
   const [signIn] = useSignInMutation();
   // After a successful reset the screen stays busy with the sign-in that follows.
   const isBusy = isLoading || isSuccess;

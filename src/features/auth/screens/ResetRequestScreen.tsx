@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
 import { useFieldRules } from '@/hooks/useFieldRules';
-import { api } from '@/store/api';
+import { useRequestPasswordResetMutation } from '@/store/api';
 
 import type { PasswordResetValues } from '../components/PasswordResetFlow';
 import { ResetStepFrame } from '../components/ResetStepFrame';
@@ -17,7 +17,7 @@ export function ResetRequestScreen(): ReactElement {
   const router = useRouter();
   const rules = useFieldRules();
   const form = useFormContext<PasswordResetValues>();
-  const [requestPasswordReset, { isLoading, error }] = api.useRequestPasswordResetMutation();
+  const [requestPasswordReset, { isLoading, error }] = useRequestPasswordResetMutation();
 
   async function requestCode(): Promise<void> {
     if (isLoading || !(await form.trigger('email'))) return;

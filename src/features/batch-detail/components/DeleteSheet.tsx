@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
-import { api, toApiError } from '@/store/api';
+import { api, toApiError, useDeleteBatchMutation } from '@/store/api';
 import { removeCachedBatch } from '@/store/api/batchCache';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftActions, selectDraftByBatchId } from '@/store/slices/drafts';
@@ -23,7 +23,7 @@ export function DeleteSheet({ isVisible, batchId, onClose }: DeleteSheetProps): 
   const goBack = useGoBack();
   const { showToast } = useToast();
   const draftId = useAppSelector((state) => selectDraftByBatchId(state, batchId)?.id);
-  const [deleteBatch, deletion] = api.useDeleteBatchMutation();
+  const [deleteBatch, deletion] = useDeleteBatchMutation();
 
   function closeSheet(): void {
     deletion.reset();

@@ -1,5 +1,5 @@
 import type { Period } from '@/features/batches';
-import { api, type Batch, type Dashboard } from '@/store/api';
+import { useGetDashboardQuery, type Batch, type Dashboard } from '@/store/api';
 import { isOnDate } from '@/utils/dates';
 
 export interface DashboardState {
@@ -18,7 +18,7 @@ function isUnfinished({ status }: Batch): boolean {
 }
 
 export function useDashboard(period: Period, today: string): DashboardState {
-  const result = api.useGetDashboardQuery({ period });
+  const result = useGetDashboardQuery({ period });
   const { data, currentData, fulfilledTimeStamp = 0 } = result;
 
   // A response received today is current even if the phone's date differs from the server's.

@@ -7,7 +7,7 @@ import { CompactFontScale, EmptyView, ErrorView, Notice } from '@/components/ui'
 import { sizes, spacing } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { api, type Batch, type Hero, type Stop } from '@/store/api';
+import { useListHeroesQuery, type Batch, type Hero, type Stop } from '@/store/api';
 
 import { countCoveredStops, countStopsByZone, DEFAULT_FILTER } from '../heroRanking';
 import { AssignSheet } from './AssignSheet';
@@ -38,7 +38,7 @@ export function HeroPicker(props: HeroPickerProps): ReactElement {
   const [selection, setSelection] = useState<{ hero: Hero; isSheetOpen: boolean } | null>(null);
   const { cityId } = batch;
   // The search and the other chips filter on the phone, so typing costs no request.
-  const heroList = api.useListHeroesQuery(filter.isMyCityOnly ? { cityId } : {}, {
+  const heroList = useListHeroesQuery(filter.isMyCityOnly ? { cityId } : {}, {
     pollingInterval: LAST_SEEN_POLLING_INTERVAL_MS,
   });
   const heroes = heroList.currentData?.items;

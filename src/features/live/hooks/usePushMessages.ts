@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/providers/ServicesProvider';
 import type { PushMessage } from '@/services/types';
-import { api } from '@/store/api';
+import { useRegisterDeviceTokenMutation } from '@/store/api';
 
 /** Registers the phone for this session's push messages, and passes them to `onMessage`. */
 export function usePushMessages(onMessage: (message: PushMessage) => void): void {
   const { push } = useServices();
   const isOnline = useIsOnline();
-  const [registerDeviceToken] = api.useRegisterDeviceTokenMutation();
+  const [registerDeviceToken] = useRegisterDeviceTokenMutation();
   const isRegistered = useRef(false);
   const handleMessage = useEffectEvent(onMessage);
 

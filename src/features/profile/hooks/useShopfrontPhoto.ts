@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 import { useServices } from '@/providers/ServicesProvider';
-import { api } from '@/store/api';
+import { useDeleteVendorPhotoMutation, useSaveVendorPhotoMutation } from '@/store/api';
 
 import { pickPhoto } from '../pickPhoto';
 
@@ -20,8 +20,8 @@ export function useShopfrontPhoto(): ShopfrontPhotoActions {
   const { files } = useServices();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
-  const [saveVendorPhoto] = api.useSaveVendorPhotoMutation();
-  const [deleteVendorPhoto] = api.useDeleteVendorPhotoMutation();
+  const [saveVendorPhoto] = useSaveVendorPhotoMutation();
+  const [deleteVendorPhoto] = useDeleteVendorPhotoMutation();
   const [pendingAction, setPendingAction] = useState<ShopfrontPhotoActions['pendingAction']>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 

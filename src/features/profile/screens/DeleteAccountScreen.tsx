@@ -9,7 +9,7 @@ import { CURRENT_PASSWORD_INPUT_PROPS } from '@/features/auth';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToast } from '@/hooks/useToast';
-import { api, toApiError } from '@/store/api';
+import { toApiError, useDeleteAccountMutation } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { endSession } from '@/store/slices/sessionSlice';
 
@@ -26,7 +26,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const form = useForm({ defaultValues: { password: '' } });
-  const [deleteAccount, { isLoading, error }] = api.useDeleteAccountMutation();
+  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function askForConfirmation(): void {

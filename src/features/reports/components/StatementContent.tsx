@@ -9,7 +9,7 @@ import { sizes, spacing } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { api } from '@/store/api';
+import { useGetCashStatementQuery } from '@/store/api';
 
 import { formatDateRange, isDashboardPeriod, type DateRange } from '../dateRanges';
 import { useStopExport } from '../hooks/useStopExport';
@@ -33,7 +33,7 @@ export function StatementContent({
 }: StatementContentProps): ReactElement {
   const { t } = useTranslation('reports');
   const getErrorMessage = useErrorMessage();
-  const { currentData: statement, isError, error, refetch } = api.useGetCashStatementQuery(range);
+  const { currentData: statement, isError, error, refetch } = useGetCashStatementQuery(range);
   const refreshControl = <RefreshControl {...usePullToRefresh(refetch)} />;
 
   const explanation =
