@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, shadows, sizes, spacing } from '@/design-system';
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '@/design-system';
 
 import type { SelectOption } from './SelectField';
 import { Text } from './Text';
@@ -37,6 +44,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'primary' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -32,7 +32,7 @@ export function BatchListView({ list, today, emptyView }: BatchListViewProps): R
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.placeholder}
+        contentContainerStyle={[styles.content, styles.placeholder]}
       >
         {list.hasResponse && emptyView}
         {!list.hasResponse && !list.error && <CardSkeletons count={4} />}
@@ -100,7 +100,7 @@ function ListFooter({ list }: { list: BatchList }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1, paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
+  placeholder: { flexGrow: 1 },
   content: {
     paddingHorizontal: sizes.screenPadding,
     paddingTop: spacing.sm,
