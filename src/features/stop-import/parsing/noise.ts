@@ -11,7 +11,8 @@ const NOISE_WORDS = new Set(
   `hi hello hey good morning afternoon evening boss dear team please pls ok okay alright noted sure
   thanks thank you very much welcome yes received new order orders delivery deliveries list
   dispatch drop drops offs stops batch customers details for the of here are is these below our my
-  today todays tomorrow tomorrows s week weekend lunch and item items st nd rd th`.split(/\s+/),
+  today todays tomorrow tomorrows s week weekend lunch and item items st nd rd th
+  that thats all now more coming`.split(/\s+/),
 );
 const CALENDAR_WORD =
   /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)$/;
