@@ -25,7 +25,7 @@ test.describe('with a new vendor', () => {
   }) => {
     await tapMapAt(page, TOGO_POINT);
 
-    await expect(getPicker(page).getByRole('alert')).toContainText('Outside the service area');
+    await expect(getPicker(page).getByRole('alert')).toContainText('Outside the delivery area');
     await expect(getConfirmButton(page)).toBeDisabled();
   });
 

@@ -28,7 +28,7 @@ test('moving the pickup keeps the approval', async ({ page, createVendor, openAp
 
   await pressButton(page, 'Save changes');
 
-  await expect(page.getByText('Profile saved.')).toBeVisible();
+  await expect(page.getByText('Profile saved')).toBeVisible();
   expect(await vendor.request<Vendor>('GET', '/vendor')).toMatchObject({
     pickupLat: 5.6393,
     approvalStatus: 'approved',

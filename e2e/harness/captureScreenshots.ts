@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 
@@ -21,9 +21,17 @@ async function waitForLayout(page: Page): Promise<void> {
 }
 
 /** Writes `PATH_PREFIX.SCHEME.WIDTH.png` for each colour scheme and viewport. */
-export async function captureScreenshots(page: Page, pathPrefix: string): Promise<void> {
+export async function captureScreenshots(
+  page: Page,
+  pathPrefix: string,
+  subject?: Locator,
+): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
+    if (subject) {
+      await waitForLayout(page);
+      await subject.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    }
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);

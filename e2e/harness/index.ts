@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Locator } from '@playwright/test';
 
 import type { Vendor, VendorInput } from '@/store/api';
 
@@ -30,8 +30,8 @@ interface TestFixtures {
   /** Opens the app at `url`, signed in as `vendor`. `page.reload()` relaunches it. */
   openApp(vendor: VendorApi, url?: string): Promise<void>;
   network: Network;
-  /** Writes the current page to screenshots/FEATURE/NAME.SCHEME.WIDTH.png. */
-  capture(name: string): Promise<void>;
+  /** Writes screenshots/FEATURE/NAME.SCHEME.WIDTH.png, with `subject` scrolled into view. */
+  capture(name: string, subject?: Locator): Promise<void>;
   /** The test fails unless this is empty at its end. */
   pageErrors: string[];
 }
@@ -77,9 +77,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   capture: ({ page }, use, { file }) =>
-    use(async (name) => {
+    use(async (name, subject) => {
       const featureName = path.basename(file, '.scenes.ts');
-      await captureScreenshots(page, path.join(REPOSITORY_ROOT, 'screenshots', featureName, name));
+      await captureScreenshots(
+        page,
+        path.join(REPOSITORY_ROOT, 'screenshots', featureName, name),
+        subject,
+      );
     }),
 
   pageErrors: [

@@ -42,6 +42,7 @@ test('lifecycle', async ({ page, createVendor, openApp, operator, network, captu
   await page.reload();
   await expect(getStopRow(page, 4)).toContainText('In transit');
   await capture('in-progress');
+  await capture('in-progress-end', page.getByText('Keep the soup upright.'));
 
   await page.goto(`/stops/${getStopId(4)}`);
   await expect(page.getByRole('button', { name: 'Message recipient' })).toBeVisible();
@@ -86,11 +87,11 @@ test('submitted and cancelled', async ({ page, createVendor, openApp, network, c
   await capture('submitted');
 
   await network.goOffline();
-  await expect(page.getByText('Go online to change this batch.')).toBeVisible();
+  await expect(page.getByText('Connect to the internet to change this batch.')).toBeVisible();
   await capture('offline');
   await network.goOnline();
 
-  await pressButton(page, 'More actions');
+  await pressButton(page, 'More options');
   await capture('menu');
   await page.getByRole('button', { name: 'Cancel and edit a copy' }).click();
   await capture('cancel-and-copy-sheet');
@@ -114,7 +115,7 @@ test('draft', async ({ page, createVendor, openApp, capture }) => {
   await capture('delete-sheet');
 
   await vendor.request('DELETE', `/batches/${draft.id}`);
-  await expect(page.getByText('This isn’t here any more')).toBeVisible();
+  await expect(page.getByText('This is no longer here')).toBeVisible();
   await capture('deleted');
 });
 
@@ -134,8 +135,7 @@ test('long names and large amounts', async ({ page, createVendor, openApp, opera
   await rider.startStop(getStopId(1));
   await rider.deliverStop(getStopId(1), 38_000);
   await expect(getStopRow(page, 1)).toContainText('Delivered');
-  await getStopRow(page, 3).scrollIntoViewIfNeeded();
-  await capture('long-stops');
+  await capture('long-stops', getStopRow(page, 1));
 
   await getStopRow(page, 1).click();
   await expect(page.getByRole('button', { name: 'Proof of delivery photo' })).toBeVisible();
@@ -163,8 +163,7 @@ test('loading and errors', async ({ page, createVendor, openApp, operator, netwo
   await network.failRequests(/stops$/);
   await page.reload();
   await expect(page.getByRole('heading', { name: batch.reference })).toBeVisible();
-  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
-  await capture('stops-error');
+  await capture('stops-error', page.getByRole('button', { name: 'Try again' }));
 
   await network.restoreRequests();
   await network.goOffline();

@@ -193,6 +193,19 @@ test('gone', async ({ page, createVendor, openApp, capture }) => {
   await capture('gone');
 });
 
+test('too few stops to split', async ({ page, createVendor, openApp, capture }) => {
+  await openApp(await createVendor());
+  await startBatch(page);
+  await addStop(page);
+  await expectSyncState(page, 'Saved');
+  await pressButton(page, 'More options');
+  await capture('menu-one-stop');
+
+  await page.goto(`${new URL(page.url()).pathname}/split`);
+  await expect(page.getByText('Not enough stops')).toBeVisible();
+  await capture('too-few-stops');
+});
+
 test('stop form', async ({ page, createVendor, openApp, capture }) => {
   const vendor = await createVendor();
   await vendor.createSubmittedBatch({ stops: 4 });
@@ -212,8 +225,8 @@ test('stop form', async ({ page, createVendor, openApp, capture }) => {
   await pressButton(page, /Ama Owusu/);
   await fillField(page, 'Cash to collect', '245.50');
   await fillField(page, 'Item', '3 jollof packs');
-  await page.getByLabel('Recipient phone').scrollIntoViewIfNeeded();
-  await capture('form-filled');
+  await capture('form-filled', page.getByLabel('Recipient phone'));
+  await capture('form-end', page.getByLabel('Instructions'));
 });
 
 test('split and move', async ({ page, createVendor, openApp, capture }) => {

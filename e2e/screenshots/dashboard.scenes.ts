@@ -19,6 +19,7 @@ test('filled', async ({ page, createVendor, operator, openApp, network, capture 
 
   await page.getByRole('button', { name: 'Previous day' }).click({ clickCount: 3 });
   await capture('statistics-day');
+  await capture('failure-reasons', page.getByRole('heading', { name: 'Why stops failed' }));
 
   await network.failRequests('GET /dashboard');
   await page.reload();

@@ -38,7 +38,7 @@ test('picker', async ({ page, createVendor, openApp, network, capture }) => {
 
   await page.getByPlaceholder(SEARCH_PLACEHOLDER).fill('');
   await network.goOffline();
-  await expect(page.getByText('Go online to assign a hero.')).toBeVisible();
+  await expect(page.getByText('Connect to the internet to assign a hero.')).toBeVisible();
   await capture('offline');
 
   await page.reload();

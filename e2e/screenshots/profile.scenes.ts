@@ -12,8 +12,11 @@ test('setup', async ({ page, openApp, capture }) => {
   await capture('setup-invalid');
 
   await fillProfile(page);
-  await page.getByRole('button', { name: /Delete account/ }).scrollIntoViewIfNeeded();
-  await capture('setup-filled');
+  await capture('setup-filled', page.getByRole('button', { name: /Delete account/ }));
+
+  await pressButton(page, /Delete account/);
+  await expect(page.getByLabel('Your password', { exact: true })).toBeVisible();
+  await capture('setup-deletion');
 });
 
 test('setup without cities', async ({ page, openApp, network, capture }) => {
@@ -49,9 +52,18 @@ test('profile with long names', async ({ page, createVendor, openApp, network, c
   await network.goOffline();
   await expect(page.getByText(/You’re offline/)).toBeVisible();
   await capture('long-names-offline');
+  await capture('end', page.getByRole('button', { name: 'Sign out' }));
 
   await pressButton(page, 'Sign out');
   await capture('sign-out');
+});
+
+test('edit offline', async ({ page, createVendor, openApp, network, capture }) => {
+  await openApp(await createVendor(), '/profile/edit');
+  await fillField(page, 'Business name', 'Osu Grill');
+  await network.goOffline();
+  await expect(page.getByText('Connect to the internet to save.')).toBeVisible();
+  await capture('edit-offline', page.getByLabel('Pickup address or landmark'));
 });
 
 test('edit', async ({ page, createVendor, openApp, capture }) => {
@@ -68,7 +80,7 @@ test('edit', async ({ page, createVendor, openApp, capture }) => {
   await capture('edit-review');
 
   await pressButton(page, 'Save and send for review');
-  await expect(page.getByText('Profile saved and sent for review.')).toBeVisible();
+  await expect(page.getByText('Profile saved and sent for review')).toBeVisible();
   await capture('edit-saved');
 });
 
@@ -92,6 +104,9 @@ test('photo', async ({ page, createVendor, openApp, network, capture }) => {
   await choosePhoto(page);
   await expect(page.getByAltText('Your shopfront')).toBeVisible();
   await capture('photo');
+
+  await pressButton(page, 'Remove photo');
+  await capture('photo-remove');
 
   await network.failRequests('GET /vendor/photo');
   await page.reload();

@@ -35,12 +35,11 @@ test('review', async ({ page, createVendor, openApp, capture, network }) => {
   await pressButton(page, 'Fix, Line 5');
   await capture('fix-sheet');
   await fillField(page, 'Recipient phone', '024');
-  await page.getByLabel('Instructions').scrollIntoViewIfNeeded();
-  await capture('fix-sheet-end');
+  await capture('fix-sheet-end', page.getByLabel('Instructions'));
   await pressButton(page, 'Dismiss');
-  await expect(page.getByText('Discard what you typed?')).toBeVisible();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
   await capture('discard-sheet');
-  await pressButton(page, 'Discard');
+  await pressButton(page, 'Discard changes');
 
   await network.goOffline();
   await pressButton(page, 'Ready 4');
@@ -134,7 +133,7 @@ test('error', async ({ page, createVendor, openApp, capture, network }) => {
   await network.failRequests('GET /zones');
   await openApp(await createVendor());
   await pasteIntoNewBatch(page, createChatLines(20));
-  await expect(page.getByText('We couldn’t load your delivery area')).toBeVisible();
+  await expect(page.getByText('The delivery area didn’t load')).toBeVisible();
   await capture('error');
 });
 

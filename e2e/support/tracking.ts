@@ -51,6 +51,6 @@ export function getStopRow(page: Page, sequence: number): Locator {
 }
 
 export async function chooseMenuAction(page: Page, label: string): Promise<void> {
-  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }

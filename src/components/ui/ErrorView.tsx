@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { EmptyView } from './EmptyView';
+import type { IconName } from './Icon';
 
 interface ErrorViewProps {
+  icon?: IconName;
   title?: string;
   message: string;
   onRetry: () => void;
@@ -13,6 +15,7 @@ interface ErrorViewProps {
 }
 
 export function ErrorView({
+  icon = 'cloud-offline-outline',
   title,
   message,
   onRetry,
@@ -22,7 +25,7 @@ export function ErrorView({
   const { t } = useTranslation('common');
   return (
     <EmptyView
-      icon="cloud-offline-outline"
+      icon={icon}
       tone="danger"
       title={title ?? t('loadFailed')}
       message={message}

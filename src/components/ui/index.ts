@@ -8,6 +8,7 @@ export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { CompactFontScale } from './CompactFontScale';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DiscardSheet } from './DiscardSheet';
 export { Divider } from './Divider';
 export { EmptyView } from './EmptyView';
 export { ErrorView } from './ErrorView';

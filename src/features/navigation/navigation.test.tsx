@@ -30,7 +30,7 @@ describe('the root navigator', () => {
     act(() => void app.store.dispatch(api.util.invalidateTags(['Vendor'])));
     await flushRequests();
 
-    expect(screen.queryByText('We couldn’t load your business')).toBeNull();
+    expect(screen.queryByText('Your profile didn’t load')).toBeNull();
   });
 
   it('returns to Sign in after a 401', async () => {

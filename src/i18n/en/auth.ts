@@ -38,14 +38,14 @@ export const auth = {
       action: 'Continue',
       resend: 'Send a new code',
       resendCountdown: 'Send a new code in {{seconds}} s',
-      resent: 'We’ve sent a new code.',
+      resent: 'New code sent',
     },
     password: {
       title: 'Choose a password',
       message: 'Saving your new password signs you in here, and out on every other phone.',
       label: 'New password',
       action: 'Save password',
-      saved: 'Your password has been changed.',
+      saved: 'Password changed',
     },
   },
 } as const;

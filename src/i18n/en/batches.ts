@@ -42,15 +42,15 @@ export const batches = {
   changedByRider: 'Batch changed by rider, reloaded',
   changedOnAnotherPhone: 'This draft was changed on another phone, so we reloaded it.',
   unavailable: {
-    missingTitle: 'This isn’t here any more',
+    missingTitle: 'This is no longer here',
     missingMessage: 'It may have been deleted on another phone.',
-    missingAction: 'See all batches',
+    missingAction: 'Go to Batches',
     offlineTitle: 'Not saved on this phone',
     offlineMessage: 'It will load as soon as you’re back online.',
   },
   detail: {
     title: 'Batch',
-    menu: 'More actions',
+    menu: 'More options',
     accepted: 'Accepted',
     pickup: 'Pickup',
     note: 'Note for the hero',
@@ -100,7 +100,7 @@ export const batches = {
     retryFailed: 'A new draft with only those stops',
   },
   disabledReason: {
-    offline: 'Go online to change this batch.',
+    offline: 'Connect to the internet to change this batch.',
     notApproved: 'Your business must be approved first.',
     stopsMissing: 'The stops need to load first.',
   },
@@ -122,7 +122,7 @@ export const batches = {
   delete: {
     title: 'Delete this draft?',
     message: 'Its stops are removed from all your phones. This can’t be undone.',
-    confirm: 'Delete',
+    confirm: 'Yes, delete it',
     keep: 'Keep draft',
     done: 'Draft deleted',
   },

@@ -15,6 +15,12 @@ export const common = {
   offlineBanner: 'You’re offline. Drafts are saved on this phone.',
   showText: 'Show',
   hideText: 'Hide',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed hasn’t been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   stepState: {
     done: 'Done',
     current: 'Current step',

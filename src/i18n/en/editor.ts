@@ -109,6 +109,8 @@ export const editor = {
   deleteDraft: {
     title: 'Delete this draft?',
     message: 'Its stops and anything unfinished go with it. This can’t be undone.',
+    confirm: 'Yes, delete it',
+    keep: 'Keep draft',
     done: 'Draft deleted',
   },
   totals: {
@@ -137,7 +139,7 @@ export const editor = {
     unconfirmed: 'Your batch isn’t confirmed yet. Open the draft to check it.',
     doneWithRemainder: 'Submitted. What you hadn’t finished is in a new draft.',
     disabled: {
-      offline: 'You’re offline. Connect to submit.',
+      offline: 'Connect to the internet to submit.',
       notApproved: 'You can submit once your business is approved.',
       submitPending: 'Waiting to hear whether this batch went through.',
       pricesUnknown: 'You can submit once prices have loaded.',

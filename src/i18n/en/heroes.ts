@@ -24,7 +24,7 @@ export const heroes = {
   assign: 'Assign',
   assignHero: 'Assign {{name}}',
   current: 'Assigned',
-  offlineHint: 'Go online to assign a hero.',
+  offlineHint: 'Connect to the internet to assign a hero.',
   confirm: {
     title: 'Assign {{name}}?',
     message: '{{reference}} goes to them right away. You can reassign it until they set off.',

@@ -7,7 +7,7 @@ export const locations = {
   card: {
     mapLabel: 'Map with the pin',
     choose: 'Choose on map',
-    chooseHint: 'Search, paste a map link or drop a pin',
+    chooseHint: 'Search, paste a link or drop a pin',
   },
   picker: {
     title: 'Choose a location',
@@ -21,10 +21,10 @@ export const locations = {
     confirm: 'Confirm',
     approximate: 'Approximate pin. Move it if you know the exact spot.',
     digitalAddress: '{{code}} goes in the address',
-    loadFailed: 'The delivery zones didn’t load',
+    loadFailed: 'The delivery area didn’t load',
   },
   outside: {
-    title: 'Outside the service area',
+    title: 'Outside the delivery area',
     zones: 'Soma doesn’t deliver here yet. Move the pin inside the outlined zones of {{city}}.',
     ghana: 'This pin isn’t in Ghana. Move it inside the outlined zones of {{city}}.',
     showCity: 'Back to {{city}}',

@@ -1,5 +1,5 @@
 export const navigation = {
-  launch: { errorTitle: 'We couldn’t load your business', backToSignIn: 'Back to sign in' },
+  launch: { errorTitle: 'Your profile didn’t load', backToSignIn: 'Back to sign in' },
   crash: {
     title: 'Soma ran into a problem',
     message:

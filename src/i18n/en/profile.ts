@@ -60,15 +60,12 @@ export const profile = {
     title: 'Edit profile',
     action: 'Save changes',
     resubmitAction: 'Save and send for review',
-    saved: 'Profile saved.',
-    sentForReview: 'Profile saved and sent for review.',
+    saved: 'Profile saved',
+    sentForReview: 'Profile saved and sent for review',
     reviewTitle: 'This change needs approval',
     reviewMessage:
       'We check every new business name or city. You can’t create or send batches until we’ve approved it.',
     citiesFailed: 'The list of other cities didn’t load.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you typed hasn’t been saved.',
-    discardConfirm: 'Discard changes',
     keepEditing: 'Keep editing',
   },
   photo: {
@@ -85,8 +82,8 @@ export const profile = {
     removeMessage: 'Heroes will have only your pin and address to find you.',
     removeConfirm: 'Yes, remove it',
     offline: 'Connect to the internet to change your photo.',
-    saved: 'Photo saved.',
-    removed: 'Photo removed.',
+    saved: 'Photo saved',
+    removed: 'Photo removed',
     unreadable: 'We couldn’t open that photo. Try another one.',
   },
   signOut: {
@@ -141,7 +138,7 @@ export const profile = {
     confirmMessage: 'You’ll be signed out on every phone, and you can’t get the account back.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',
-    done: 'Your account has been deleted.',
+    done: 'Account deleted',
   },
   about: {
     title: 'About Soma',

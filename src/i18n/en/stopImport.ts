@@ -18,10 +18,10 @@ export const stopImport = {
   listAdded_other: '{{formattedCount}} more rows to check',
   draftMissing: {
     title: 'This draft is no longer here',
-    message: 'It was submitted or deleted.',
-    action: 'Go back',
+    message: 'It was submitted or deleted. Submitted batches are under Batches.',
+    action: 'Go to Batches',
   },
-  areaError: 'We couldn’t load your delivery area',
+  areaError: 'The delivery area didn’t load',
   input: {
     label: 'Your orders',
     placeholder: 'Paste chat messages or spreadsheet cells here',
@@ -32,12 +32,6 @@ export const stopImport = {
     example:
       'Ama Owusu, 024 000 0301, Osu, GH₵120\nKofi Addo, 055 000 0302, Accra Mall, paid\n\nName: Efua Mensah\nPhone: 020 000 0303\nLocation: East Legon, House 25',
     exampleHint: 'WhatsApp messages, map links, CSV and Excel files work too.',
-  },
-  discard: {
-    title: 'Discard what you typed?',
-    message: 'It hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   progress: {
     reading: 'Reading your list…',
@@ -142,7 +136,7 @@ export const stopImport = {
     place_ambiguous: 'We’re not sure which place this is',
     link_without_coordinates: 'This link doesn’t hold a location',
     digital_address: 'A digital address needs a pin',
-    outside_zones: 'This pin is outside the delivery zones',
+    outside_zones: 'This pin is outside the delivery area',
     repeat: 'Same as line {{lineNumber}}',
     repeatInList: 'Same as list {{listNumber}}, line {{lineNumber}}',
     repeatInBatch: 'Already in this batch as stop {{stopNumber}}',
@@ -176,7 +170,7 @@ export const stopImport = {
     title: 'Where is “{{addressText}}”?',
     pastStop: 'Last delivery to this number',
     approximate: 'Approximate',
-    map: 'Choose on the map',
+    map: 'Choose on map',
   },
   repeat: {
     stop: 'Stop {{stopNumber}}',

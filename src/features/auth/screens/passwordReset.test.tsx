@@ -95,7 +95,7 @@ it('returns to Sign in when only the sign-in after the reset fails', async () =>
   await submitReset();
 
   expect(screen).toHavePathname('/sign-in');
-  expect(screen.getByText('Your password has been changed.')).toBeOnTheScreen();
+  expect(screen.getByText('Password changed')).toBeOnTheScreen();
 });
 
 it('returns to the code step when the server refuses the code', async () => {

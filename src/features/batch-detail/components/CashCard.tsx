@@ -14,9 +14,9 @@ function DifferenceBadges({ short, over }: CashDifference): ReactElement {
   return (
     <>
       {short > 0 && (
-        <Badge tone="danger" label={t('cash.short', { amount: formatAmount(short) })} />
+        <Badge tone="warning" label={t('cash.short', { amount: formatAmount(short) })} />
       )}
-      {over > 0 && <Badge tone="warning" label={t('cash.over', { amount: formatAmount(over) })} />}
+      {over > 0 && <Badge tone="success" label={t('cash.over', { amount: formatAmount(over) })} />}
     </>
   );
 }

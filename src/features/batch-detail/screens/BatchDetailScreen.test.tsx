@@ -140,7 +140,7 @@ describe('loading', () => {
 
     await renderApp({ url });
 
-    expect(screen.getByText('This isn’t here any more')).toBeOnTheScreen();
+    expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
   });
 
   it('opens a saved batch offline, with Reassign and Cancel disabled', async () => {
@@ -185,7 +185,7 @@ describe('cancelling', () => {
     const { store, getPathname } = await renderBatch(buildBatch());
     apiMock.onPost(CANCEL_URL).reply(200, CANCELLED_BATCH);
 
-    await pressButton('More actions');
+    await pressButton('More options');
     await pressButton(/Cancel and edit a copy/);
     await pressButton('Cancel and edit');
 
@@ -196,7 +196,7 @@ describe('cancelling', () => {
     const { store } = await renderBatch(buildBatch());
     apiMock.onPost(CANCEL_URL).reply(respondWithProblem(503, 'database_unavailable'));
 
-    await pressButton('More actions');
+    await pressButton('More options');
     await pressButton(/Cancel and edit a copy/);
     await pressButton('Cancel and edit');
 
@@ -265,7 +265,7 @@ describe('a draft that only the server has', () => {
     apiMock.onDelete(url).reply(204, '');
 
     await pressButton('Delete draft');
-    await pressButton('Delete');
+    await pressButton('Yes, delete it');
 
     expect(screen.getByText('Draft deleted')).toBeOnTheScreen();
   });
@@ -275,7 +275,7 @@ describe('a draft that only the server has', () => {
     apiMock.onDelete(url).reply(respondWithProblem(409, 'batch_changed'));
 
     await pressButton('Delete draft');
-    await pressButton('Delete');
+    await pressButton('Yes, delete it');
 
     expect(screen.getByText(/changed on another phone/)).toBeOnTheScreen();
   });

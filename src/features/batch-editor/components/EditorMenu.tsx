@@ -72,7 +72,8 @@ export function EditorMenu({ draft, lock, disabled, onDelete }: EditorMenuProps)
         tone="danger"
         title={t('deleteDraft.title')}
         message={t('deleteDraft.message')}
-        confirmLabel={t('menu.delete')}
+        confirmLabel={t('deleteDraft.confirm')}
+        cancelLabel={t('deleteDraft.keep')}
         onCancel={closeSheet}
         onConfirm={() => {
           closeSheet();

@@ -79,7 +79,7 @@ describe('Submit', () => {
     await setIsOnline(false);
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
-    expect(screen.getByText('You’re offline. Connect to submit.')).toBeOnTheScreen();
+    expect(screen.getByText('Connect to the internet to submit.')).toBeOnTheScreen();
   });
 
   it('is disabled until the tariff is known', async () => {

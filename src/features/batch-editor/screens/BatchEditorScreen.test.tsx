@@ -274,7 +274,7 @@ describe('leaving', () => {
     await pressButton('Delete draft');
     await screen.findByText('Delete this draft?');
 
-    await pressButton('Delete draft');
+    await pressButton('Yes, delete it');
     await advanceTime(SYNC_DELAY_MS);
 
     expect(getDraft()).toBeUndefined();

@@ -65,6 +65,12 @@ function CountTile({ icon, tone, label, value, testID }: CountTileProps): ReactE
 const styles = StyleSheet.create({
   // A long value widens its tile, and tiles wrap at large font sizes.
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '31%', paddingHorizontal: spacing.md, paddingVertical: 10 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: 10,
+  },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

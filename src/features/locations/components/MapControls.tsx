@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '84%' },
   showCity: { flexShrink: 1 },
-  attribution: { maxWidth: '72%', height: 20, fontSize: 10, lineHeight: 20 },
+  attribution: { maxWidth: '80%', height: 20, fontSize: 10, lineHeight: 20 },
 });

@@ -103,7 +103,7 @@ export function SuggestionList(props: SuggestionListProps): ReactElement {
             style={styles.empty}
             action={{
               label: t('search.chooseOnMap'),
-              variant: 'tinted',
+              variant: 'secondary',
               icon: 'map-outline',
               onPress: props.onChooseOnMap,
             }}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconTile, ModalSheet, Text } from '@/components/ui';
+import { spacing } from '@/design-system';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftActions, selectDraftNotices } from '@/store/slices/drafts';
 
@@ -29,10 +31,16 @@ export function DraftNoticeSheet(): ReactElement | null {
       footer={<Button label={t('notice.dismiss')} onPress={dismissNotice} />}
     >
       <IconTile icon={notice.kind === 'damaged' ? 'warning' : 'phone-portrait'} tone="warning" />
-      <Text role="heading" variant="title">
-        {t(`notice.${notice.kind}.title`)}
-      </Text>
-      <Text color="textSecondary">{message}</Text>
+      <View style={styles.text}>
+        <Text role="heading" variant="title">
+          {t(`notice.${notice.kind}.title`)}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { gap: spacing.xs },
+});

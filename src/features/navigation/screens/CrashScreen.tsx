@@ -21,6 +21,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <View style={styles.screen}>
       <ErrorView
+        icon="alert-circle-outline"
         title={t('crash.title')}
         message={t('crash.message')}
         onRetry={() => void retry()}

@@ -24,7 +24,7 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'link' }): R
       <Button
         variant={variant}
         size="small"
-        icon={variant === 'link' ? undefined : 'log-out-outline'}
+        icon={variant === 'link' ? undefined : 'log-out'}
         label={t('signOut.action')}
         onPress={() => setIsAsking(true)}
       />

@@ -72,5 +72,5 @@ it('is available before the profile exists', async () => {
 
   await confirmDeletion();
 
-  expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(screen.getByText('Account deleted')).toBeOnTheScreen();
 });

@@ -47,7 +47,7 @@ it('lets a rejected vendor send an unchanged profile for review', async () => {
 
   await pressButton('Save and send for review');
 
-  expect(screen.getByText('Profile saved and sent for review.')).toBeOnTheScreen();
+  expect(screen.getByText('Profile saved and sent for review')).toBeOnTheScreen();
 });
 
 it('clears the pickup when the city changes', async () => {

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScrollView, Header, Screen } from '@/components/layout';
-import { ConfirmSheet, Notice } from '@/components/ui';
+import { ConfirmSheet, DiscardSheet, Notice } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToast } from '@/hooks/useToast';
@@ -98,14 +98,8 @@ function EditForm({ vendor }: { vendor: Vendor }): ReactElement {
         onConfirm={() => void saveChanges()}
         onCancel={() => setIsConfirmingReview(false)}
       />
-      <ConfirmSheet
+      <DiscardSheet
         visible={discardGuard.isAsking}
-        icon="trash"
-        tone="danger"
-        title={t('editing.discardTitle')}
-        message={t('editing.discardMessage')}
-        confirmLabel={t('editing.discardConfirm')}
-        cancelLabel={t('editing.keepEditing')}
         onConfirm={discardGuard.confirmDiscard}
         onCancel={discardGuard.cancelDiscard}
       />

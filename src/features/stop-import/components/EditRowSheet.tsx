@@ -3,13 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LocationCard } from '@/components/business/LocationCard';
-import { ButtonRow, Card, ModalSheet, Notice, Text } from '@/components/ui';
+import { ButtonRow, Card, DiscardSheet, ModalSheet, Notice, Text } from '@/components/ui';
 import { formatAmount, formatDistance } from '@/utils/format';
 
 import { applyRowForm, getRowFormValues, type RowFormValues } from '../review/editRow';
 import { getPin } from '../review/reviewRows';
 import { describePin, describeProblem, formatLine } from '../review/rowText';
-import { DiscardSheet } from './DiscardSheet';
 import { RowFields } from './RowFields';
 import { RowPinPicker } from './RowPinPicker';
 import type { RowSheetProps } from './rowSheetProps';

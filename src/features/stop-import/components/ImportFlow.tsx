@@ -1,8 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Header } from '@/components/layout';
-import { ActionSheet, ErrorView, IconButton, type SheetAction } from '@/components/ui';
+import {
+  ActionSheet,
+  DiscardSheet,
+  ErrorView,
+  IconButton,
+  type SheetAction,
+} from '@/components/ui';
+import { spacing } from '@/design-system';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -14,7 +22,6 @@ import { useImportContext } from '../hooks/useImportContext';
 import { useListImport } from '../hooks/useListImport';
 import { useRowEdits } from '../hooks/useRowEdits';
 import type { ImportErrorCode } from '../importLimits';
-import { DiscardSheet } from './DiscardSheet';
 import { ImportProgress } from './ImportProgress';
 import { ListInput } from './ListInput';
 import { ListReview } from './ListReview';
@@ -131,6 +138,7 @@ export function ImportFlow({ draft, startsWithClipboard }: ImportFlowProps): Rea
             <IconButton
               icon="ellipsis-horizontal"
               label={t('moreOptions')}
+              style={styles.menuButton}
               onPress={() => setIsMenuOpen(true)}
             />
           )
@@ -160,3 +168,7 @@ export function ImportFlow({ draft, startsWithClipboard }: ImportFlowProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  menuButton: { marginRight: -spacing.md },
+});

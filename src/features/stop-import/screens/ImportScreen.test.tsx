@@ -288,7 +288,7 @@ describe('without a list on the clipboard', () => {
 
     await pressAndWait('Back');
 
-    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('reviews the rows of a CSV file', async () => {

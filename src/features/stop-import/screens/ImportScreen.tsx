@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '@/components/layout';
 import { EmptyView } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/drafts';
 
@@ -13,7 +12,6 @@ import { ImportFlow } from '../components/ImportFlow';
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation('stopImport');
   const router = useRouter();
-  const goBack = useGoBack();
   const { draftId, source } = useLocalSearchParams<{ draftId: string; source?: 'clipboard' }>();
   const draft = useAppSelector((state) => selectDraft(state, draftId));
 
@@ -33,7 +31,10 @@ export function ImportScreen(): ReactElement {
             icon="document-outline"
             title={t('draftMissing.title')}
             message={t('draftMissing.message')}
-            action={{ label: t('draftMissing.action'), onPress: goBack }}
+            action={{
+              label: t('draftMissing.action'),
+              onPress: () => router.dismissTo('/batches'),
+            }}
           />
         </>
       )}

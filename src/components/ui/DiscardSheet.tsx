@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ui';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardSheetProps {
   visible: boolean;
@@ -9,8 +9,9 @@ interface DiscardSheetProps {
   onCancel: () => void;
 }
 
+/** Asks before typed input is lost. */
 export function DiscardSheet(props: DiscardSheetProps): ReactElement {
-  const { t } = useTranslation('stopImport');
+  const { t } = useTranslation('common');
   return (
     <ConfirmSheet
       icon="trash"
