@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.xl,
   },
-  text: { gap: spacing.xs, maxWidth: 320 },
+  text: { gap: spacing.xs, maxWidth: 290 },
   action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

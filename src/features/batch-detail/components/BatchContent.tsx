@@ -6,7 +6,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { RefreshFailureNotice } from '@/components/business/RefreshFailureNotice';
 import { StopProgressBar } from '@/components/business/StopProgressBar';
-import { Chip, ChipRow, Divider, ListItem, SectionHeader, Text } from '@/components/ui';
+import { Chip, ChipRow, Divider, IconTile, ListItem, SectionHeader, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design-system';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Batch, Stop, StopList } from '@/store/api';
@@ -16,7 +16,7 @@ import { formatCoordinates, formatCount } from '@/utils/format';
 import type { Resource } from '../resource';
 import { BatchSummary } from './BatchSummary';
 import { StopListSkeleton } from './Skeletons';
-import { StopRow } from './StopRow';
+import { STOP_NUMBER_SIZE, StopRow } from './StopRow';
 import { UnavailableView } from './UnavailableView';
 
 const NO_STOPS: readonly Stop[] = [];
@@ -39,12 +39,16 @@ function PickupAndNote({ batch }: { batch: Batch }): ReactElement {
     <View style={[styles.inset, styles.footer]}>
       <Divider />
       <ListItem
-        icon="storefront-outline"
+        leading={<IconTile icon="storefront-outline" tone="neutral" size={STOP_NUMBER_SIZE} />}
         title={t('detail.pickup')}
         subtitle={pickup.addressText || formatCoordinates(pickup)}
       />
       {batch.note ? (
-        <ListItem icon="document-text-outline" title={t('detail.note')} subtitle={batch.note} />
+        <ListItem
+          leading={<IconTile icon="document-text-outline" tone="neutral" size={STOP_NUMBER_SIZE} />}
+          title={t('detail.note')}
+          subtitle={batch.note}
+        />
       ) : null}
     </View>
   );

@@ -12,6 +12,8 @@ import { formatAmount } from '@/utils/format';
 import { calculateCashDifference } from '../cash';
 import { STOP_TONES } from '../stopTones';
 
+export const STOP_NUMBER_SIZE = 28;
+
 function describeStop(stop: Stop, t: TFunction<'batches'>): string {
   if (stop.failureReason === 'other' && stop.failureNote) return stop.failureNote;
   if (stop.failureReason) return t(`failureReason.${stop.failureReason}`);
@@ -57,12 +59,12 @@ export const StopRow = memo(function StopRow({ stop, showsStatus }: StopRowProps
           {describeStop(stop, t)}
         </Text>
         {short > 0 && (
-          <Text variant="captionStrong" color="danger">
+          <Text variant="captionStrong" color="warning">
             {t('cash.short', { amount: formatAmount(short) })}
           </Text>
         )}
         {over > 0 && (
-          <Text variant="captionStrong" color="warning">
+          <Text variant="captionStrong" color="success">
             {t('cash.over', { amount: formatAmount(over) })}
           </Text>
         )}
@@ -81,8 +83,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   number: {
-    minWidth: 28,
-    minHeight: 28,
+    minWidth: STOP_NUMBER_SIZE,
+    minHeight: STOP_NUMBER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,

@@ -46,7 +46,7 @@ export function RouteOverview({
           label={t('bestOrder.action')}
           disabled={disabled}
           loading={isOptimizing}
-          style={{ backgroundColor: colors.surface }}
+          style={{ backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border }}
           onPress={onBestOrder}
         />
       )}

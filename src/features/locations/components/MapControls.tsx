@@ -49,7 +49,8 @@ export function MapControls(props: MapControlsProps): ReactElement {
       <Text
         variant="caption"
         color="textSecondary"
-        numberOfLines={1}
+        align="right"
+        numberOfLines={2}
         allowFontScaling={false}
         style={styles.attribution}
       >
@@ -67,5 +68,11 @@ const styles = StyleSheet.create({
   },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '84%' },
   showCity: { flexShrink: 1 },
-  attribution: { maxWidth: '80%', height: 20, fontSize: 10, lineHeight: 20 },
+  attribution: {
+    maxWidth: '72%',
+    minHeight: 20,
+    paddingVertical: spacing.xs,
+    fontSize: 10,
+    lineHeight: 12,
+  },
 });
