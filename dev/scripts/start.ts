@@ -5,6 +5,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
+import { SAMPLE_CONTACTS } from './sampleContacts';
+
 const API_PORT = process.env.API_PORT ?? '4000';
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
@@ -13,8 +15,13 @@ const API_URL = `http://localhost:${API_PORT}`;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const POLL_INTERVAL_MS = 500;
 
-// Offline mode skips Expo's account and version lookups, which need the internet.
-const EXPO_ENVIRONMENT = { APP_VARIANT: 'development', EXPO_OFFLINE: '1' };
+const EXPO_ENVIRONMENT = {
+  ...SAMPLE_CONTACTS,
+  ...process.env,
+  APP_VARIANT: 'development',
+  // Offline mode skips Expo's account and version lookups, which need the internet.
+  EXPO_OFFLINE: '1',
+};
 
 const COMMANDS: ConcurrentlyCommandInput[] = [
   {

@@ -59,6 +59,7 @@ export const SAMPLE_VENDORS: readonly SampleVendor[] = [
     email: 'suspended@example.com',
     cityName: 'Accra',
     approvalStatus: 'suspended',
+    note: 'Last month’s delivery fees are unpaid. Please contact us to settle them.',
     profile: {
       businessName: 'Efua Styles',
       vendorType: 'ecommerce',

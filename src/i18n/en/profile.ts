@@ -17,7 +17,8 @@ export const profile = {
     rejected: 'Update your profile and we’ll check again.',
     rejectedTitle: 'We couldn’t approve your business yet',
     rejectedAction: 'Update profile',
-    suspended: 'Your account is suspended, so you can’t send batches. Your history is still here.',
+    suspended: 'You can’t send batches for now. Your history is still here.',
+    suspendedTitle: 'Your account is suspended',
     suspendedAction: 'Contact support',
   },
   form: {

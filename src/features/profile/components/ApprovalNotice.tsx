@@ -46,7 +46,8 @@ export function ApprovalNotice({
       return (
         <Notice
           tone="danger"
-          message={t('approval.suspended')}
+          title={t('approval.suspendedTitle')}
+          message={note ?? t('approval.suspended')}
           action={hasAction ? action : undefined}
         />
       );

@@ -35,6 +35,13 @@ it('shows a rejected vendor the rejection note', async () => {
   expect(screen.getByText(rejectionNote)).toBeOnTheScreen();
 });
 
+it('shows a suspended vendor the reason', async () => {
+  const rejectionNote = 'Two invoices are unpaid.';
+  await renderApp({ url, vendor: buildVendor({ approvalStatus: 'suspended', rejectionNote }) });
+
+  expect(screen.getByText(rejectionNote)).toBeOnTheScreen();
+});
+
 it('shows the saved profile under the banner after an offline launch', async () => {
   (await renderApp({ url })).unmount();
 
