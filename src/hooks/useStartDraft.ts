@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { useAppDispatch } from '@/store/hooks';
 import { draftActions, type NewDraft } from '@/store/slices/drafts';
@@ -8,10 +8,13 @@ import { useVendor } from './useVendor';
 /** Returns a function that creates a draft, by default at the profile's pickup, and opens it. */
 export function useStartDraft(): (content?: Partial<NewDraft>) => void {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const vendor = useVendor();
 
   return (content) => {
-    if (!vendor) return;
+    // The second tap of a double tap would stack another blank editor on the first.
+    const isRepeatedTap = !content && !navigation.isFocused();
+    if (!vendor || isRepeatedTap) return;
     const pickup = {
       lat: vendor.pickupLat,
       lng: vendor.pickupLng,

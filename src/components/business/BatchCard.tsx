@@ -30,10 +30,12 @@ interface BatchCardProps {
   batch: BatchSummary;
   /** Shown after the stop count, such as the hero and the time. */
   details: string[];
+  /** One line that tells drafts apart, since they have no hero or progress. */
+  preview?: string;
   onPress: () => void;
 }
 
-export function BatchCard({ batch, details, onPress }: BatchCardProps): ReactElement {
+export function BatchCard({ batch, details, preview, onPress }: BatchCardProps): ReactElement {
   const { t } = useTranslation('history');
   const isDraft = batch.status === 'draft';
   const stopCountText = t('card.stopCount', createCountOptions(batch.stopCount));
@@ -51,6 +53,7 @@ export function BatchCard({ batch, details, onPress }: BatchCardProps): ReactEle
           {joinDetails([stopCountText, ...details])}
         </Text>
       </View>
+      {preview ? <Text numberOfLines={1}>{preview}</Text> : null}
       {!isDraft && <StopProgressBar batch={batch} />}
       <View style={styles.footer}>
         {!isDraft && <Tally batch={batch} />}

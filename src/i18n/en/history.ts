@@ -16,6 +16,8 @@ export const history = {
     stopCount_other: '{{formattedCount}} stops',
     noHero: 'No hero yet',
     savedOnPhone: 'Saved on this phone',
+    importRows_one: '{{formattedCount}} pasted row not added yet',
+    importRows_other: '{{formattedCount}} pasted rows not added yet',
     yesterdayAt: 'Yesterday, {{time}}',
     dateAt: '{{date}}, {{time}}',
     tally: '{{deliveredCount}} delivered, {{failedCount}} failed',

@@ -14,8 +14,12 @@ import {
   type Draft,
 } from '@/store/slices/drafts';
 import { formatDate, formatTime, getRelativeDay } from '@/utils/dates';
+import { createCountOptions } from '@/utils/format';
 
 import type { BatchRow } from '../batchRows';
+
+/** More names than fit on one line. */
+const PREVIEW_NAME_COUNT = 8;
 
 interface BatchRowCardProps {
   row: BatchRow;
@@ -36,6 +40,14 @@ function formatCreationTime(t: TFunction<'history'>, createdAt: string, today: s
   if (relativeDay === 'today') return time;
   if (relativeDay === 'yesterday') return t('card.yesterdayAt', { time });
   return t('card.dateAt', { date: formatDate(createdAt, today), time });
+}
+
+function formatDraftPreview(t: TFunction<'history'>, { stops, importRows }: Draft): string {
+  if (importRows.length > 0) return t('card.importRows', createCountOptions(importRows.length));
+  return stops
+    .slice(0, PREVIEW_NAME_COUNT)
+    .map(({ recipientName }) => recipientName)
+    .join(', ');
 }
 
 const ServerBatchCard = memo(function ServerBatchCard({
@@ -86,6 +98,7 @@ const LocalDraftCard = memo(function LocalDraftCard({
     <BatchCard
       batch={summary}
       details={isOnlyOnPhone ? [t('card.savedOnPhone'), timeText] : [timeText]}
+      preview={formatDraftPreview(t, draft)}
       onPress={() => router.navigate(`/drafts/${draft.id}`)}
     />
   );

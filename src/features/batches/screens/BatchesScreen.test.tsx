@@ -107,6 +107,12 @@ describe('rows', () => {
     expect(screen.getByTestId('batch-card')).toHaveTextContent(/COD GH₵120.00.*Cost GH₵29.50/);
   });
 
+  it('names the recipients of a draft of the phone', async () => {
+    await addDraft((await renderApp({ url })).store);
+
+    expect(screen.getByText(buildStopFields().recipientName)).toBeOnTheScreen();
+  });
+
   it('opens the editor from a draft of the phone', async () => {
     const app = await renderApp({ url });
     const draft = await addDraft(app.store);
@@ -115,6 +121,18 @@ describe('rows', () => {
 
     expect(app.getPathname()).toBe(`/drafts/${draft.id}`);
   });
+});
+
+it('creates one draft on a double tap of "New batch"', async () => {
+  mockBatches([buildBatch()]);
+  const { store } = await renderApp({ url });
+  const button = screen.getByRole('button', { name: 'New batch' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushRequests();
+
+  expect(Object.keys(store.getState().drafts.byId)).toHaveLength(1);
 });
 
 describe('filters', () => {
