@@ -1,4 +1,5 @@
 export const live = {
+  approved: 'Your business is approved. You can send batches now.',
   stopFailed: 'Delivery to {{recipientName}} failed: {{reason}}',
   batchCompleted: '{{reference}} is complete: {{deliveredCount}} delivered',
   batchCompletedWithFailures:

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/hooks/useToast';
 import type { RealtimeEvent } from '@/store/api';
 
+import { useApprovalToast } from '../hooks/useApprovalToast';
 import { usePushMessages } from '../hooks/usePushMessages';
 import { useRealtimeEvents } from '../hooks/useRealtimeEvents';
 
@@ -31,6 +32,7 @@ export function LiveUpdates(): null {
     }
   }
 
+  useApprovalToast();
   useRealtimeEvents(announceEvent);
   usePushMessages(({ title, body, batchId }) =>
     showMessage(t('pushMessage', { title, body }), batchId),
