@@ -141,6 +141,14 @@ export const batches = {
       'The hero reported a wrong address for {{names}}. The draft marks that pin as approximate until you move it.',
     wrongPinMessage_other:
       'The hero reported a wrong address for {{names}}. The draft marks those pins as approximate until you move them.',
+    resentTitle_one: '{{count}} stop may go out twice',
+    resentTitle_other: '{{count}} stops may go out twice',
+    resentMessage_one: '{{names}} is already in a draft or a newer batch.',
+    resentMessage_other: '{{names}} are already in a draft or a newer batch.',
+    retryOthers_one: 'Retry only the other stop',
+    retryOthers_other: 'Retry only the other {{count}}',
+    retryAll_one: 'Retry anyway',
+    retryAll_other: 'Retry all {{count}} anyway',
     moreNames: '{{names}} and {{count}} more',
   },
   stop: {

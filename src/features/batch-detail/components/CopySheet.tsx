@@ -1,4 +1,5 @@
 import { sumAmounts } from '@domain/money';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,27 +9,36 @@ import { spacing } from '@/design-system';
 import type { Stop } from '@/store/api';
 import { createCountOptions, formatAmount } from '@/utils/format';
 
+import { useResentStops } from '../hooks/useResentStops';
 import { hasWrongPin } from '../stopCopies';
 
 const MAX_NAMED_RECIPIENTS = 3;
 
-function WrongPinNotice({ stops }: { stops: readonly Stop[] }): ReactElement | null {
+function formatRecipientNames(t: TFunction<'batches'>, stops: readonly Stop[]): string {
+  const names = stops
+    .slice(0, MAX_NAMED_RECIPIENTS)
+    .map(({ recipientName }) => recipientName)
+    .join(', ');
+  const otherCount = stops.length - MAX_NAMED_RECIPIENTS;
+  return otherCount > 0 ? t('copy.moreNames', { names, count: otherCount }) : names;
+}
+
+interface StopsNoticeProps {
+  kind: 'wrongPin' | 'resent';
+  stops: readonly Stop[];
+}
+
+function StopsNotice({ kind, stops }: StopsNoticeProps): ReactElement | null {
   const { t } = useTranslation('batches');
-  const recipientNames = stops.filter(hasWrongPin).map(({ recipientName }) => recipientName);
-  const count = recipientNames.length;
+  const count = stops.length;
   if (count === 0) return null;
 
-  const firstNames = recipientNames.slice(0, MAX_NAMED_RECIPIENTS).join(', ');
-  const names =
-    count > MAX_NAMED_RECIPIENTS
-      ? t('copy.moreNames', { names: firstNames, count: count - MAX_NAMED_RECIPIENTS })
-      : firstNames;
   return (
     <Notice
       tone="warning"
-      icon="location"
-      title={t('copy.wrongPinTitle', { count })}
-      message={t('copy.wrongPinMessage', { count, names })}
+      icon={kind === 'wrongPin' ? 'location' : 'copy'}
+      title={t(`copy.${kind}Title`, { count })}
+      message={t(`copy.${kind}Message`, { count, names: formatRecipientNames(t, stops) })}
     />
   );
 }
@@ -47,22 +57,41 @@ export function CopySheet(props: CopySheetProps): ReactElement {
   const { t } = useTranslation(['batches', 'common']);
   const totalCod = sumAmounts(stops.map(({ codAmount }) => codAmount));
   const asksAboutCod = purpose === 'repeat' && totalCod > 0;
+  const resentStops = useResentStops(isVisible && purpose === 'retry' ? stops : []);
+  const remainingStops = stops.filter((stop) => !resentStops.includes(stop));
+  const canSkipResent = resentStops.length > 0 && remainingStops.length > 0;
 
-  function createDraft(keepsCod: boolean): void {
+  function createDraft(copiedStops: readonly Stop[], keepsCod: boolean): void {
     // The sheet still takes a second tap while it fades out.
     if (!isVisible) return;
     onClose();
-    onCopy(stops, keepsCod);
+    onCopy(copiedStops, keepsCod);
+  }
+
+  function getCopyAllLabel(): string {
+    if (resentStops.length > 0) return t('copy.retryAll', { count: stops.length });
+    return t(asksAboutCod ? 'copy.keepCod' : 'copy.create');
   }
 
   const footer = (
     <>
+      {canSkipResent && (
+        <Button
+          label={t('copy.retryOthers', { count: remainingStops.length })}
+          onPress={() => createDraft(remainingStops, true)}
+        />
+      )}
       <Button
-        label={t(asksAboutCod ? 'copy.keepCod' : 'copy.create')}
-        onPress={() => createDraft(true)}
+        variant={resentStops.length > 0 ? 'tinted' : 'primary'}
+        label={getCopyAllLabel()}
+        onPress={() => createDraft(stops, true)}
       />
       {asksAboutCod && (
-        <Button variant="tinted" label={t('copy.clearCod')} onPress={() => createDraft(false)} />
+        <Button
+          variant="tinted"
+          label={t('copy.clearCod')}
+          onPress={() => createDraft(stops, false)}
+        />
       )}
       <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />
     </>
@@ -80,7 +109,8 @@ export function CopySheet(props: CopySheetProps): ReactElement {
           {asksAboutCod && ` ${t('copy.codQuestion', { amount: formatAmount(totalCod) })}`}
         </Text>
       </View>
-      <WrongPinNotice stops={stops} />
+      <StopsNotice kind="resent" stops={resentStops} />
+      <StopsNotice kind="wrongPin" stops={stops.filter(hasWrongPin)} />
     </ModalSheet>
   );
 }

@@ -5,15 +5,16 @@ import {
   respondWithProblem,
   withholdResponse,
 } from '@test/apiMock';
+import { buildStopFields, OSU_PICKUP } from '@test/draftFixtures';
 import { buildBatch, buildStop, buildVendor, TIMESTAMP } from '@test/fixtures';
 import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { advanceTime } from '@test/timers';
 import { buildAssignedBatch } from '@test/trackingFixtures';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { selectListedDrafts } from '@/store/slices/drafts';
+import { draftActions, selectListedDrafts } from '@/store/slices/drafts';
 
 const url = '/batches/batch-1';
 const CANCEL_URL = `${url}/cancel`;
@@ -238,6 +239,33 @@ describe('copying', () => {
     expect(getNewDraft(store).stops).toMatchObject([
       { recipientName: 'Efua Mensah', codAmount: 100, isLocationApproximate: true },
     ]);
+  });
+
+  it('warns before it retries a recipient of a batch submitted after the failure', async () => {
+    const stop = buildStop({ status: 'failed', failureReason: 'refused' });
+    const lastUsedAt = new Date(Date.parse(stop.statusUpdatedAt) + 1000).toISOString();
+    apiMock.onGet('/recipients').reply(200, { items: [{ ...stop, lastUsedAt }] });
+    await renderBatch(COMPLETED_BATCH, [stop]);
+
+    await pressButton('Retry failed stops');
+
+    expect(await screen.findByText(/Kofi Boateng is already in/)).toBeOnTheScreen();
+  });
+
+  it('offers to retry only the failed stops that no draft has', async () => {
+    const failure = { status: 'failed', failureReason: 'refused' };
+    const { store } = await renderBatch(COMPLETED_BATCH, [
+      buildStop({ ...failure, recipientPhone: '+233240000401' }),
+      buildStop({ ...failure, sequence: 2, recipientPhone: '+233240000402' }),
+    ]);
+    const stops = [buildStopFields({ recipientPhone: '+233240000401' })];
+    act(() => void store.dispatch(draftActions.createDraft({ pickup: OSU_PICKUP, stops })));
+    await advanceTime(1);
+
+    await pressButton('Retry failed stops');
+    await pressButton('Retry only the other stop');
+
+    expect(getNewDraft(store).stops).toMatchObject([{ recipientPhone: '+233240000402' }]);
   });
 
   it('is disabled for a vendor who is not approved', async () => {
