@@ -118,6 +118,29 @@ test('a new vendor signs up, is approved and submits a batch', async ({ page, op
   expect(rows).toEqual([{ status: 'submitted', total_cost: 29.5, total_cod: 120 }]);
 });
 
+test('each field and "Save stop" stay visible in dark mode above a small phone’s keyboard', async ({
+  page,
+  createVendor,
+  openApp,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openApp(await createVendor());
+  await startBatch(page);
+  await pressButton(page, 'Add stop');
+  // A browser shows no keyboard, so the window is what one leaves of a 360×640 screen.
+  await page.setViewportSize({ width: 360, height: 380 });
+  const fields = page.getByTestId('stop-form').getByRole('textbox');
+  await expect(fields).toHaveCount(6);
+
+  for (const field of await fields.all()) {
+    await field.fill('1');
+
+    await expect(field).toBeInViewport();
+    await expect(field).toHaveCSS('color', 'rgb(241, 246, 243)');
+    await expect(page.getByRole('button', { name: 'Save stop' })).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a returning recipient is added in 3 taps', async ({ page, createVendor, openApp }) => {
   const vendor = await createVendor();
   await vendor.createSubmittedBatch({ stops: 8 });
