@@ -16,8 +16,10 @@ const SYNCED_DRAFT: Draft = {
   serverVersion: 1,
 };
 
-function getRowKeys(batches: Batch[], drafts: Draft[]) {
-  return mergeBatchRows(batches, drafts, new Set(['remote'])).map(({ key }) => key);
+function getRowIds(batches: Batch[], drafts: Draft[]) {
+  return mergeBatchRows(batches, drafts, new Set(['remote'])).map((row) =>
+    row.kind === 'draft' ? row.draft.id : row.batch.id,
+  );
 }
 
 describe('mergeBatchRows', () => {
@@ -25,30 +27,36 @@ describe('mergeBatchRows', () => {
     const newer = buildBatch({ id: 'newer', createdAt: '2026-06-11T11:00:00.000Z' });
     const older = buildBatch({ id: 'older', createdAt: '2026-06-11T09:00:00.000Z' });
 
-    expect(getRowKeys([newer, older], [SYNCED_DRAFT])).toEqual(['newer', 'local', 'older']);
+    expect(getRowIds([newer, older], [SYNCED_DRAFT])).toEqual(['newer', 'local', 'older']);
   });
 
   it('replaces the server’s copy of a draft with the phone’s', () => {
     const serverCopy = buildBatch({ id: 'remote', status: 'draft' });
 
-    expect(getRowKeys([serverCopy], [SYNCED_DRAFT])).toEqual(['local']);
+    expect(getRowIds([serverCopy], [SYNCED_DRAFT])).toEqual(['local']);
   });
 
   it('omits the server’s copy of a draft that was deleted on the phone', () => {
-    expect(getRowKeys([buildBatch({ id: 'remote', status: 'draft' })], [])).toEqual([]);
+    expect(getRowIds([buildBatch({ id: 'remote', status: 'draft' })], [])).toEqual([]);
+  });
+
+  it('gives different keys to a batch and a draft with the same id', () => {
+    const rows = mergeBatchRows([buildBatch({ id: SYNCED_DRAFT.id })], [SYNCED_DRAFT], new Set());
+
+    expect(new Set(rows.map(({ key }) => key)).size).toBe(2);
   });
 
   it('keeps a draft that only the server has', () => {
-    expect(getRowKeys([buildBatch({ id: 'other', status: 'draft' })], [])).toEqual(['other']);
+    expect(getRowIds([buildBatch({ id: 'other', status: 'draft' })], [])).toEqual(['other']);
   });
 
   it('replaces an unedited draft with the batch that another phone submitted', () => {
-    expect(getRowKeys([buildBatch({ id: 'remote' })], [SYNCED_DRAFT])).toEqual(['remote']);
+    expect(getRowIds([buildBatch({ id: 'remote' })], [SYNCED_DRAFT])).toEqual(['remote']);
   });
 
   it('keeps unsynced edits beside the batch that another phone submitted', () => {
     const editedDraft = { ...SYNCED_DRAFT, revision: 1 };
 
-    expect(getRowKeys([buildBatch({ id: 'remote' })], [editedDraft])).toEqual(['local', 'remote']);
+    expect(getRowIds([buildBatch({ id: 'remote' })], [editedDraft])).toEqual(['local', 'remote']);
   });
 });

@@ -28,7 +28,8 @@ export function mergeBatchRows(
 }
 
 function createDraftRow(draft: Draft): BatchRow {
-  return { kind: 'draft', key: draft.id, createdAt: draft.createdAt, draft };
+  // The draft that holds what a submit left behind has the submitted batch's id.
+  return { kind: 'draft', key: `draft-${draft.id}`, createdAt: draft.createdAt, draft };
 }
 
 function createBatchRow(batch: Batch): BatchRow {
