@@ -41,7 +41,8 @@ function SplitPreview({ source }: { source: Draft }): ReactElement {
   if (stops.length < MIN_GROUP_COUNT) return <TooFewStopsView title={t('split.title')} />;
 
   function splitDraft(): void {
-    const newDrafts = moveGroups(groups.slice(1));
+    // `groups` may still be the preview of the previous count.
+    const newDrafts = moveGroups(splitStopsByArea(pickup, stops, groupCount).slice(1));
     if (newDrafts) showToast({ message: t('split.done', { count: newDrafts.length }) });
   }
 
@@ -66,7 +67,7 @@ function SplitPreview({ source }: { source: Draft }): ReactElement {
       </ScrollView>
       <ActionBar hint={lock ? t(`lock.${lock}`) : t('split.hint')}>
         <Button
-          label={t('split.action', { count: groups.length })}
+          label={t('split.action', { count: groupCount })}
           disabled={lock !== null}
           onPress={splitDraft}
         />
