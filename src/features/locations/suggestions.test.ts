@@ -22,6 +22,7 @@ const suggestTexts = (addresses, searchText) =>
 describe('parseQuery', () => {
   it('separates a digital address from the text to search for', () => {
     expect(parseQuery('GA-183-8164 Accra Mall', point)).toEqual({
+      locationText: 'GA-183-8164',
       location: { kind: 'digital_address', code: 'GA-183-8164' },
       searchText: 'Accra Mall',
     });

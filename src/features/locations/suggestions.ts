@@ -15,6 +15,8 @@ import { splitWords } from './search/normalization';
 
 export interface Suggestions {
   location: ParsedLocation | null;
+  /** The part of the query that `location` was read from. */
+  locationText: string;
   recentAddresses: RecentAddress[];
   places: Place[];
   /** False while the query is empty. */
@@ -23,6 +25,7 @@ export interface Suggestions {
 
 export interface ParsedQuery {
   location: ParsedLocation | null;
+  locationText: string;
   /** The query without its link, coordinates or code. */
   searchText: string;
 }
@@ -33,9 +36,13 @@ const MAX_MATCHING_ADDRESS_COUNT = 2;
 
 export function parseQuery(query: string, cityCenter: Point): ParsedQuery {
   const match = findLocationInText(query, cityCenter);
-  if (!match) return { location: null, searchText: query.trim() };
+  if (!match) return { location: null, locationText: '', searchText: query.trim() };
   const searchText = `${query.slice(0, match.start)} ${query.slice(match.end)}`.trim();
-  return { location: match.location, searchText };
+  return {
+    location: match.location,
+    locationText: query.slice(match.start, match.end),
+    searchText,
+  };
 }
 
 /** Also offers the place that a whole address points to, as in "Osu, blue gate by Papaye". */

@@ -52,6 +52,8 @@ export const locations = {
     shortLinkTitle: 'This link has no coordinates',
     shortLinkMessage:
       'Open it in your maps app, press and hold the spot, copy the coordinates and paste them here. Or ask for a WhatsApp location.',
+    openLink: 'Open the link',
+    openLinkHint: 'In your maps app or browser',
     digitalAddressTitle: 'A GhanaPostGPS address has no coordinates',
     digitalAddressMessage:
       'We’ll keep {{code}} in the address for the hero. To set the pin, search for a landmark nearby or tap the map.',

@@ -1,6 +1,7 @@
 import { pressButton } from '@test/interactions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
 
 import { apiMock } from '@test/apiMock';
 import { STOP_POINT, TIMESTAMP } from '@test/fixtures';
@@ -141,6 +142,25 @@ describe('pasted locations', () => {
     setQuery('https://maps.app.goo.gl/AbCdEf123');
 
     expect(screen.getByText('This link has no coordinates')).toBeOnTheScreen();
+  });
+
+  it('opens a short link in another app on request', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderPicker();
+    setQuery('Blue gate maps.app.goo.gl/AbCdEf123');
+
+    await pressButton(/Open the link/);
+
+    expect(openUrl).toHaveBeenCalledWith('https://maps.app.goo.gl/AbCdEf123');
+  });
+
+  it('drops the pin when coordinates are pasted over a longer link', async () => {
+    await renderPicker();
+    setQuery('https://maps.app.goo.gl/AbCdEf123');
+
+    setQuery('5.6393, -0.1625');
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
   });
 
   it('keeps a GhanaPostGPS code in the address of the pin that follows', async () => {

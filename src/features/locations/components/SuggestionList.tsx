@@ -70,6 +70,7 @@ export function SuggestionList(props: SuggestionListProps): ReactElement {
         {location && (
           <ParsedLocationResult
             location={location}
+            locationText={suggestions.locationText}
             onSelectPoint={(point) => onSelect(selectPoint(point))}
             onChooseOnMap={props.onChooseOnMap}
           />

@@ -31,6 +31,11 @@ function isKeystroke(shorterText: string, longerText: string): boolean {
   return longerText.slice(0, -1) === shorterText;
 }
 
+/** Pasted text can replace a longer query, but deleting a word leaves the query's start. */
+function isPaste(query: string, nextQuery: string): boolean {
+  return Math.abs(nextQuery.length - query.length) > 1 && !query.startsWith(nextQuery);
+}
+
 export function useLocationSearch(options: LocationSearchOptions): LocationSearch {
   const { initialQuery, cityCenter, onPastePoint } = options;
   const [query, setQuery] = useState(initialQuery);
@@ -48,7 +53,7 @@ export function useLocationSearch(options: LocationSearchOptions): LocationSearc
   function changeQuery(nextQuery: string): void {
     const { location } = parseQuery(nextQuery, cityCenter);
     // Typed coordinates are valid before they are complete, so only pasted ones drop the pin.
-    if (location?.kind === 'coordinates' && nextQuery.length > query.length + 1) {
+    if (location?.kind === 'coordinates' && isPaste(query, nextQuery)) {
       onPastePoint(location);
       closeSearch();
       return;

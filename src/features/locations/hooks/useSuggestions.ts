@@ -40,10 +40,11 @@ export function useSuggestions(options: SuggestionOptions): Suggestions {
   );
 
   return useMemo(() => {
-    const { location, searchText } = parseQuery(query, cityCenter);
+    const { location, locationText, searchText } = parseQuery(query, cityCenter);
     const isOnlyLocation = location !== null && searchText === '';
     return {
       location,
+      locationText,
       recentAddresses: isOnlyLocation ? [] : suggestRecentAddresses(addresses, searchText),
       places: suggestPlaces(index, searchText),
       hasQuery: query.trim() !== '',
