@@ -25,12 +25,19 @@ async function renderToast() {
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
 }
 
-it('runs the action of a toast and hides it', async () => {
+it('runs the action of a toast', async () => {
   await renderToast();
 
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(undoRemoval).toHaveBeenCalledTimes(1);
+});
+
+it('hides a toast once its action is pressed', async () => {
+  await renderToast();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
   expect(screen.queryByText('Stop removed')).toBeNull();
 });
 

@@ -101,15 +101,23 @@ describe('a message', () => {
     return { register: jest.fn(async () => registration), onMessage: jest.fn(() => () => {}) };
   }
 
+  it('about a failed stop names the recipient and the reason', async () => {
+    const stop = buildStop({ status: 'failed', failureReason: 'refused' });
+    mockBatch(buildAssignedBatch(), [stop]);
+    const { services } = await renderApp({ url });
+
+    await emitEvents(services, buildStopEvent(stop, buildAssignedBatch()));
+    expect(
+      screen.getByText('Delivery to Kofi Boateng failed: Refused the parcel'),
+    ).toBeOnTheScreen();
+  });
+
   it('about a failed stop opens its batch', async () => {
     const stop = buildStop({ status: 'failed', failureReason: 'refused' });
     mockBatch(buildAssignedBatch(), [stop]);
     const { services, getPathname } = await renderApp({ url });
 
     await emitEvents(services, buildStopEvent(stop, buildAssignedBatch()));
-    expect(
-      screen.getByText('Delivery to Kofi Boateng failed: Refused the parcel'),
-    ).toBeOnTheScreen();
     await pressButton('View');
 
     expect(getPathname()).toBe('/batches/batch-1');

@@ -17,13 +17,21 @@ async function submitCredentials(email = 'akosua@example.com', password = 'corre
   await flushRequests();
 }
 
-it('stores the session and leaves the screen', async () => {
+it('stores the session', async () => {
   apiMock.onPost('/auth/login').reply(200, session);
   const { services } = await renderSignIn();
 
   await submitCredentials();
 
   expect(await services.tokenStorage.load()).toEqual(session);
+});
+
+it('leads to the Dashboard', async () => {
+  apiMock.onPost('/auth/login').reply(200, session);
+  await renderSignIn();
+
+  await submitCredentials();
+
   expect(screen).toHavePathname('/');
 });
 

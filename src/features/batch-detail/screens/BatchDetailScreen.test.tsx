@@ -161,13 +161,21 @@ describe('cancelling', () => {
     await pressButton('Yes, cancel it');
   }
 
-  it('shows the cancelled batch without downloading its stops again', async () => {
+  it('shows the cancelled batch', async () => {
     await renderBatch(buildBatch());
     apiMock.onPost(CANCEL_URL).reply(200, CANCELLED_BATCH);
 
     await cancelBatch();
 
     expect(screen.getByTestId('batch-status')).toHaveTextContent(/Cancelled/);
+  });
+
+  it('does not download the stops again', async () => {
+    await renderBatch(buildBatch());
+    apiMock.onPost(CANCEL_URL).reply(200, CANCELLED_BATCH);
+
+    await cancelBatch();
+
     expect(countGetRequests(`${url}/stops`)).toBe(1);
   });
 

@@ -30,14 +30,30 @@ function acceptSubmit() {
 }
 
 describe('Submit', () => {
-  it('sends the total on screen without a question, then opens the Hero Picker', async () => {
+  it('sends the total on screen without a question', async () => {
+    acceptSubmit();
+    await renderEditor({ stops });
+
+    await pressButton('Submit');
+
+    expect(getSubmittedTotals()).toEqual([29.5]);
+  });
+
+  it('opens the Hero Picker', async () => {
     acceptSubmit();
     const { getPathnameWithParams } = await renderEditor({ stops });
 
     await pressButton('Submit');
 
-    expect(getSubmittedTotals()).toEqual([29.5]);
     expect(getPathnameWithParams()).toBe('/batches/batch-1/heroes?submitted=1');
+  });
+
+  it('gives haptic feedback', async () => {
+    acceptSubmit();
+    await renderEditor({ stops });
+
+    await pressButton('Submit');
+
     expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
   });
 
@@ -90,7 +106,17 @@ describe('Submit', () => {
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
   });
 
-  it('locks the editor and withdraws Undo while it runs', async () => {
+  it('locks the editor while it runs', async () => {
+    apiMock.onPost(SUBMIT_URL).reply(withholdResponse);
+    await renderEditor({ stops });
+
+    await pressButton('Submit');
+
+    expect(screen.getByRole('button', { name: 'Add stop' })).toBeDisabled();
+    expect(screen.getByTestId('stop-row')).toBeDisabled();
+  });
+
+  it('withdraws Undo while it runs', async () => {
     apiMock.onPost(SUBMIT_URL).reply(withholdResponse);
     await renderEditor({ stops: buildNamedStops('Ama', 'Kofi') });
     await pressButton('Move or remove stop 2');
@@ -98,8 +124,6 @@ describe('Submit', () => {
 
     await pressButton('Submit');
 
-    expect(screen.getByRole('button', { name: 'Add stop' })).toBeDisabled();
-    expect(screen.getByTestId('stop-row')).toBeDisabled();
     expect(screen.queryByText('Undo')).toBeNull();
   });
 

@@ -48,13 +48,20 @@ describe('costs', () => {
     expect(screen.getByText('1 stop collects no cash')).toBeOnTheScreen();
   });
 
-  it('explains the tariff and that a failed stop still costs', async () => {
+  it('explains the tariff', async () => {
     await renderEditor({ stops: buildNamedStops('Ama') });
 
     await pressButton(/Delivery cost/);
 
     expect(await screen.findByText('GH₵3.00')).toBeOnTheScreen();
-    expect(screen.getByText(/A failed stop still costs its fee/)).toBeOnTheScreen();
+  });
+
+  it('says that a failed stop still costs its fee', async () => {
+    await renderEditor({ stops: buildNamedStops('Ama') });
+
+    await pressButton(/Delivery cost/);
+
+    expect(await screen.findByText(/A failed stop still costs its fee/)).toBeOnTheScreen();
   });
 
   it('reprices the stops when the pickup moves', async () => {
@@ -104,7 +111,7 @@ describe('the stop list', () => {
     expect(getRecipientNames(getDraft())).toEqual(['Ama', 'Kofi', 'Efua']);
   });
 
-  it('moves a dragged stop, with haptic feedback', async () => {
+  it('moves a dragged stop', async () => {
     const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi', 'Efua') });
     const drop = { from: 2, to: 0 };
 
@@ -113,6 +120,13 @@ describe('the stop list', () => {
     fireEvent(screen.getByTestId('stop-list'), 'reorder', drop);
 
     expect(getRecipientNames(getDraft())).toEqual(['Efua', 'Ama', 'Kofi']);
+  });
+
+  it('gives haptic feedback when a stop moves', async () => {
+    await renderEditor({ stops: buildNamedStops('Ama', 'Kofi') });
+
+    runRowAction(0, 'down');
+
     expect(Haptics.impactAsync).toHaveBeenCalled();
   });
 
@@ -157,10 +171,15 @@ describe('the stop list', () => {
     expect(screen.queryByText('More than 50 stops')).toBeNull();
   });
 
-  it('warns above 50 stops, and still allows Submit', async () => {
+  it('warns above 50 stops', async () => {
     await renderEditor({ stops: buildStopFieldsList(51) });
 
     expect(screen.getByText('More than 50 stops')).toBeOnTheScreen();
+  });
+
+  it('allows Submit above 50 stops', async () => {
+    await renderEditor({ stops: buildStopFieldsList(51) });
+
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
   });
 });
@@ -259,12 +278,19 @@ describe('leaving', () => {
     expect(getDraft()?.note).toBe('Side door');
   });
 
-  it('syncs even an empty draft on "Save draft"', async () => {
-    const { getDraft, getPathname } = await renderEditor();
+  it('leaves the editor on "Save draft"', async () => {
+    const { getPathname } = await renderEditor();
 
     await pressButton('Save draft');
 
     expect(getPathname()).toBe('/');
+  });
+
+  it('syncs even an empty draft on "Save draft"', async () => {
+    const { getDraft } = await renderEditor();
+
+    await pressButton('Save draft');
+
     expect(getDraft()?.serverVersion).toBe(1);
   });
 

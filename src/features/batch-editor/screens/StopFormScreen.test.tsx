@@ -71,6 +71,14 @@ describe('a new stop', () => {
         instructions: 'Call first',
       },
     ]);
+  });
+
+  it('leaves no unfinished stop behind once it is saved', async () => {
+    await openNewStop();
+    await fillRequiredFields();
+
+    await pressButton('Save stop');
+
     expect(screen.queryByText('Unfinished stop')).toBeNull();
   });
 

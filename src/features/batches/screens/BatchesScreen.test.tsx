@@ -261,9 +261,14 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('creates the first batch from "No batches yet"', async () => {
-    const app = await renderApp({ url });
+  it('says "No batches yet" to a vendor without any', async () => {
+    await renderApp({ url });
+
     expect(screen.getByText('No batches yet')).toBeOnTheScreen();
+  });
+
+  it('creates the first batch from the empty list', async () => {
+    const app = await renderApp({ url });
 
     await pressButton('Create a batch');
 
@@ -277,10 +282,16 @@ describe('states', () => {
     expect(screen.getByText('You can create batches once you’re approved.')).toBeOnTheScreen();
   });
 
+  it('names the filter that has no batches', async () => {
+    await renderApp({ url });
+    await pressButton('Yesterday');
+
+    expect(screen.getByText('No batches yesterday')).toBeOnTheScreen();
+  });
+
   it('offers all batches when a filter is empty', async () => {
     await renderApp({ url });
     await pressButton('Yesterday');
-    expect(screen.getByText('No batches yesterday')).toBeOnTheScreen();
 
     await pressButton('Show all batches');
 

@@ -177,10 +177,16 @@ describe('approval', () => {
     expect(screen.getByRole('button', { name: 'New batch' })).toBeDisabled();
   });
 
+  it('shows a rejected vendor the rejection note', async () => {
+    const vendor = buildVendor({ approvalStatus: 'rejected', rejectionNote: 'Wrong number.' });
+    await renderApp({ vendor });
+
+    expect(screen.getByText('Wrong number.')).toBeOnTheScreen();
+  });
+
   it('leads from the rejection note to the profile form', async () => {
     const vendor = buildVendor({ approvalStatus: 'rejected', rejectionNote: 'Wrong number.' });
     const app = await renderApp({ vendor });
-    expect(screen.getByText('Wrong number.')).toBeOnTheScreen();
 
     await pressButton('Update profile');
 

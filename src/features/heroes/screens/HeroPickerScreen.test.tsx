@@ -174,13 +174,21 @@ describe('a live update', () => {
 });
 
 describe('assigning', () => {
-  it('sends the batch’s version and leads to Batch Detail', async () => {
-    const { getPathname } = await renderPicker();
+  it('sends the batch’s version and the hero', async () => {
+    await renderPicker();
     apiMock.onPost(ASSIGN_URL).reply(200, buildAssignedBatch());
 
     await assignKofi();
 
     expect(getRequestBodies('post', ASSIGN_URL)).toEqual([{ version: 1, heroId: KOFI.id }]);
+  });
+
+  it('leads to Batch Detail', async () => {
+    const { getPathname } = await renderPicker();
+    apiMock.onPost(ASSIGN_URL).reply(200, buildAssignedBatch());
+
+    await assignKofi();
+
     expect(getPathname()).toBe('/batches/batch-1');
   });
 

@@ -63,6 +63,11 @@ describe('review', () => {
     const [paidRow, missingRow] = screen.getAllByTestId('review-row');
     expect(paidRow).toHaveTextContent(/Marked paid/);
     expect(missingRow).toHaveTextContent(/No amount given/);
+  });
+
+  it('counts both a missing amount and a paid one as no cash', async () => {
+    await pasteList(KOFI_LINE, 'Esi Badu, 0240000305, Dzorwulu');
+
     expect(screen.getByText('2 stops collect no cash.')).toBeOnTheScreen();
   });
 
