@@ -1,6 +1,6 @@
 import { calculateBillableDistanceKm, calculateStopCost } from '@domain/pricing';
 
-import type { Batch, City, Stop, StopDetail, Tariff, Vendor, Zone } from '@/store/api';
+import type { Batch, City, Recipient, Stop, StopDetail, Tariff, Vendor, Zone } from '@/store/api';
 
 export const TIMESTAMP = '2026-06-11T09:00:00.000Z';
 
@@ -130,6 +130,21 @@ export function buildStop(overrides: Partial<Stop> = {}): Stop {
     failureNote: null,
     proofPhotoKey: null,
     statusUpdatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+/** A past recipient whose last stop was at STOP_POINT. */
+export function buildRecipient(overrides: Partial<Recipient> = {}): Recipient {
+  return {
+    recipientName: 'Efua Mensah',
+    recipientPhone: '+233240000311',
+    addressText: 'Blue gate, Lagos Avenue',
+    ...STOP_POINT,
+    isLocationApproximate: false,
+    instructions: null,
+    deliveryCount: 4,
+    lastUsedAt: TIMESTAMP,
     ...overrides,
   };
 }

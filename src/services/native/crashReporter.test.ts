@@ -16,7 +16,7 @@ beforeEach(() => {
   config.isCrashReportingEnabled = true;
 });
 
-function throwUncaught(thrown) {
+function reportUncaughtError(thrown) {
   const crashlyticsHandler = jest.fn();
   let globalHandler = crashlyticsHandler;
   globalThis.ErrorUtils = {
@@ -28,16 +28,16 @@ function throwUncaught(thrown) {
   return crashlyticsHandler.mock.calls[0][0];
 }
 
-function reportCaught(error) {
+function reportCaughtError(error) {
   crashlyticsReporter.reportCrash(error);
   return recordError.mock.calls[0][1];
 }
 
 describe('crashlyticsReporter', () => {
   it.each([
-    ['an uncaught error', () => throwUncaught(new TypeError(PRIVATE_MESSAGE))],
-    ['a thrown string', () => throwUncaught(PRIVATE_MESSAGE)],
-    ['a render error', () => reportCaught(new TypeError(PRIVATE_MESSAGE))],
+    ['an uncaught error', () => reportUncaughtError(new TypeError(PRIVATE_MESSAGE))],
+    ['a thrown string', () => reportUncaughtError(PRIVATE_MESSAGE)],
+    ['a render error', () => reportCaughtError(new TypeError(PRIVATE_MESSAGE))],
   ])('reports %s without its message', (_name, getReportedError) => {
     const { message, stack } = getReportedError();
 
@@ -45,7 +45,7 @@ describe('crashlyticsReporter', () => {
   });
 
   it('keeps the name and the stack frames', () => {
-    expect(reportCaught(new TypeError(PRIVATE_MESSAGE)).stack).toMatch(
+    expect(reportCaughtError(new TypeError(PRIVATE_MESSAGE)).stack).toMatch(
       /^TypeError\n.*crashReporter\.test/,
     );
   });

@@ -7,7 +7,7 @@ import { connectSocket, IDLE_TIMEOUT_MS } from './socketClient';
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 
-function connect() {
+function connectTestSocket() {
   const sockets = [];
   const callbacks = {
     onOpen: jest.fn(),
@@ -41,7 +41,7 @@ afterEach(() => {
 });
 
 it('doubles the backoff up to 30 s', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
 
   const delays = Array.from({ length: 7 }, () => measureBackoffMs(sockets));
 
@@ -49,7 +49,7 @@ it('doubles the backoff up to 30 s', () => {
 });
 
 it('resets the backoff after a message', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
   measureBackoffMs(sockets);
 
   sockets.at(-1).emitMessage({ type: 'heartbeat' });
@@ -58,7 +58,7 @@ it('resets the backoff after a message', () => {
 });
 
 it('keeps backing off from a server that accepts and closes at once', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
   measureBackoffMs(sockets);
 
   sockets.at(-1).emitOpen();
@@ -67,7 +67,7 @@ it('keeps backing off from a server that accepts and closes at once', () => {
 });
 
 it('replaces a socket that misses its heartbeats', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
   sockets[0].emitOpen();
 
   jest.advanceTimersByTime(IDLE_TIMEOUT_MS + FIRST_BACKOFF_MS);
@@ -77,7 +77,7 @@ it('replaces a socket that misses its heartbeats', () => {
 });
 
 it('keeps a socket that receives heartbeats', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
   sockets[0].emitOpen();
 
   jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
@@ -88,7 +88,7 @@ it('keeps a socket that receives heartbeats', () => {
 });
 
 it('replaces a socket whose handshake times out', () => {
-  const { sockets } = connect();
+  const { sockets } = connectTestSocket();
 
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS + FIRST_BACKOFF_MS);
 
@@ -96,7 +96,7 @@ it('replaces a socket whose handshake times out', () => {
 });
 
 it('ignores a replaced socket', () => {
-  const { sockets, onEvent, onClose } = connect();
+  const { sockets, onEvent, onClose } = connectTestSocket();
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS + FIRST_BACKOFF_MS);
 
   sockets[0].emitMessage({ type: 'heartbeat' });
@@ -107,7 +107,7 @@ it('ignores a replaced socket', () => {
 });
 
 it('does not reconnect after the session has ended', () => {
-  const { sockets, onSessionEnd } = connect();
+  const { sockets, onSessionEnd } = connectTestSocket();
 
   sockets[0].emitClose(SOCKET_CLOSE_CODES.sessionEnded);
   jest.advanceTimersByTime(MAX_BACKOFF_MS);
@@ -117,7 +117,7 @@ it('does not reconnect after the session has ended', () => {
 });
 
 it('does not reconnect when stopped during the backoff', () => {
-  const { sockets, stop } = connect();
+  const { sockets, stop } = connectTestSocket();
   sockets[0].emitClose();
 
   stop();
@@ -127,7 +127,7 @@ it('does not reconnect when stopped during the backoff', () => {
 });
 
 it('skips a message that is not JSON', () => {
-  const { sockets, onEvent } = connect();
+  const { sockets, onEvent } = connectTestSocket();
 
   sockets[0].onmessage({ data: '<html>' });
 
@@ -135,7 +135,7 @@ it('skips a message that is not JSON', () => {
 });
 
 it('closes a socket whose handshake finishes after it was stopped', () => {
-  const { sockets, stop } = connect();
+  const { sockets, stop } = connectTestSocket();
   stop();
   sockets[0].close.mockClear();
 

@@ -49,7 +49,9 @@ export function createResponseStorage(storage: KeyValueStorage, vendorId: string
   }
 
   function evictOldestResponses(maxTotalLength: number): void {
-    const newestFirst = [...responses].sort(([, a], [, b]) => b.savedAt - a.savedAt);
+    const newestFirst = [...responses].sort(
+      ([, first], [, second]) => second.savedAt - first.savedAt,
+    );
     let totalLength = 0;
     newestFirst.forEach(([cacheKey, { isEssential }], index) => {
       totalLength += storedLengths.get(cacheKey) ?? 0;

@@ -7,21 +7,12 @@ import { apiMock } from '@test/apiMock';
 import { setIsOnline } from '@test/appContext';
 import { buildNamedStops, getRecipientNames, renderEditor } from '@test/batchEditor';
 import { buildStopFields } from '@test/draftFixtures';
-import { OUTSIDE_POINT, PICKUP_POINT, STOP_POINT, TIMESTAMP } from '@test/fixtures';
+import { buildRecipient, OUTSIDE_POINT, PICKUP_POINT, STOP_POINT } from '@test/fixtures';
 import { tapMapAt } from '@test/locationPicker';
 import { renderApp } from '@test/renderApp';
 import { flushRequests } from '@test/timers';
 
-const RECIPIENT = {
-  recipientName: 'Efua Mensah',
-  recipientPhone: '+233240000311',
-  addressText: 'Blue gate by A&C Mall',
-  ...STOP_POINT,
-  isLocationApproximate: false,
-  instructions: 'Call at the gate',
-  deliveryCount: 4,
-  lastUsedAt: TIMESTAMP,
-};
+const RECIPIENT = buildRecipient({ instructions: 'Call at the gate' });
 
 async function dropPin(point) {
   fireEvent.press(screen.getByTestId('stop-location'));

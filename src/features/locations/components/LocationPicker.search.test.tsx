@@ -4,22 +4,13 @@ import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 
 import { apiMock } from '@test/apiMock';
-import { STOP_POINT, TIMESTAMP } from '@test/fixtures';
+import { buildRecipient, STOP_POINT } from '@test/fixtures';
 import { renderPicker, tapMapAt } from '@test/locationPicker';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const MAP_LINK = 'https://maps.google.com/maps?q=5.6393%2C-0.1625&z=17&hl=en';
-const recipient = {
-  recipientName: 'Efua Mensah',
-  recipientPhone: '+233240000303',
-  addressText: 'Blue gate, Lagos Avenue',
-  ...STOP_POINT,
-  isLocationApproximate: false,
-  instructions: null,
-  deliveryCount: 4,
-  lastUsedAt: TIMESTAMP,
-};
+const recipient = buildRecipient();
 
 const getSearchBox = () => screen.getByPlaceholderText('Search or paste a map link');
 const openSearch = () => fireEvent(getSearchBox(), 'focus');

@@ -2,6 +2,7 @@ import { apiMock, getRequestBodies, respondWithProblem, withholdResponse } from 
 import { setIsOnline } from '@test/appContext';
 import { buildVendor, CITY, PICKUP_POINT } from '@test/fixtures';
 import { pressButton, selectOption } from '@test/interactions';
+import { tapMapAt } from '@test/locationPicker';
 import { renderApp } from '@test/renderApp';
 import { flushRequests } from '@test/timers';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -18,9 +19,8 @@ async function fillProfile() {
   fireEvent.changeText(screen.getByLabelText('Contact phone'), '024 000 0200');
   await selectOption('City', CITY.id);
   await pressButton(/Choose on map/);
-  fireEvent(await screen.findByTestId('native-map'), 'press', {
-    nativeEvent: { coordinate: { latitude: PICKUP_POINT.lat, longitude: PICKUP_POINT.lng } },
-  });
+  await screen.findByTestId('picker-map');
+  tapMapAt(PICKUP_POINT);
   await pressButton('Confirm');
 }
 
