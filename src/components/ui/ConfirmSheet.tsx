@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '@/design-system';
+import type { Tone } from '@/design-system';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
 import { ModalSheet } from './ModalSheet';
 import { Notice } from './Notice';
-import { Text } from './Text';
+import { SheetHeading } from './SheetHeading';
 
 interface ConfirmSheetProps {
   visible: boolean;
@@ -72,19 +70,9 @@ export function ConfirmSheet({
         </>
       }
     >
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {message ? <Text color="textSecondary">{message}</Text> : null}
-      </View>
+      <SheetHeading icon={icon} tone={tone} title={title} message={message} />
       {children}
       {error ? <Notice tone="danger" message={error} /> : null}
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
-});

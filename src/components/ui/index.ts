@@ -30,6 +30,7 @@ export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectField, type SelectOption } from './SelectField';
+export { SheetHeading } from './SheetHeading';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Stepper, type Step } from './Stepper';
 export { Text } from './Text';

@@ -4,8 +4,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NumberBadge } from '@/components/business/NumberBadge';
 import { Badge, Text, Touchable } from '@/components/ui';
-import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing, useTheme } from '@/design-system';
+import { sizes, spacing, useTheme } from '@/design-system';
 import type { Stop } from '@/store/api';
 import { formatAmount } from '@/utils/format';
 
@@ -41,16 +42,7 @@ export const StopRow = memo(function StopRow({ stop, showsStatus }: StopRowProps
       style={styles.row}
       onPress={() => router.navigate(`/stops/${stop.id}`)}
     >
-      <View style={[styles.number, { backgroundColor: tones[tone].background }]}>
-        <Text
-          variant="captionStrong"
-          color={tone}
-          tabular
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {stop.sequence}
-        </Text>
-      </View>
+      <NumberBadge number={stop.sequence} backgroundColor={tones[tone].background} color={tone} />
       <View style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {stop.recipientName}
@@ -81,14 +73,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: sizes.screenPadding,
     paddingVertical: 10,
-  },
-  number: {
-    minWidth: STOP_NUMBER_SIZE,
-    minHeight: STOP_NUMBER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: radii.full,
   },
   labels: { flex: 1 },
 });

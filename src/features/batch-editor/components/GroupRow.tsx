@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NumberBadge } from '@/components/business/NumberBadge';
 import { createThemedStyles, spacing, useTheme } from '@/design-system';
 import { getGroupColor } from '@/design-system/groupColors';
 import type { ServiceArea } from '@/hooks/useServiceArea';
@@ -9,7 +10,6 @@ import { calculateTotalCod, calculateTotalCost, type DraftContent } from '@/stor
 import { createCountOptions } from '@/utils/format';
 
 import { listZoneNames } from '../splitPlan';
-import { NumberBadge } from './NumberBadge';
 import { PricedLabels } from './PricedLabels';
 
 const MAX_NAMED_ZONE_COUNT = 2;
@@ -32,7 +32,10 @@ export function GroupRow({ content, groupIndex, area }: GroupRowProps): ReactEle
 
   return (
     <View accessible testID="split-group" style={styles.row}>
-      <NumberBadge number={groupIndex + 1} color={getGroupColor(colorScheme, groupIndex)} />
+      <NumberBadge
+        number={groupIndex + 1}
+        backgroundColor={getGroupColor(colorScheme, groupIndex)}
+      />
       <PricedLabels
         title={`${name} · ${t('stopCount', createCountOptions(content.stops.length))}`}
         subtitle={otherZoneCount > 0 ? t('split.moreZones', { zones, otherZoneCount }) : zones}

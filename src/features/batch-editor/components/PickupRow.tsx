@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BADGE_SIZE } from '@/components/business/NumberBadge';
 import { isSamePoint } from '@/components/business/routeMapModel';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/design-system';
@@ -10,7 +11,6 @@ import type { Pickup } from '@/store/slices/drafts';
 import { formatCoordinates } from '@/utils/format';
 
 import type { PointProblem } from '../draftProblems';
-import { BADGE_SIZE } from './NumberBadge';
 import { StopMark } from './StopMark';
 
 interface PickupRowProps {

@@ -3,12 +3,12 @@ import { calculateBillableDistanceKm, calculateStopCost, type Tariff } from '@do
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NumberBadge } from '@/components/business/NumberBadge';
 import { useTheme } from '@/design-system';
 import type { DraftStop } from '@/store/slices/drafts';
 import { formatDistance } from '@/utils/format';
 
 import type { PointProblem } from '../draftProblems';
-import { NumberBadge } from './NumberBadge';
 import { PricedLabels } from './PricedLabels';
 import { StopMark } from './StopMark';
 
@@ -34,7 +34,10 @@ export function StopSummary({
 
   return (
     <>
-      <NumberBadge number={index + 1} color={problem ? tones.danger.foreground : colors.primary} />
+      <NumberBadge
+        number={index + 1}
+        backgroundColor={problem ? tones.danger.foreground : colors.primary}
+      />
       <PricedLabels
         title={stop.recipientName}
         subtitle={`${formatDistance(distanceKm)} · ${stop.addressText}`}

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ModalSheet, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { Button, ModalSheet, SheetHeading } from '@/components/ui';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftActions, selectDraftNotices } from '@/store/slices/drafts';
 
@@ -30,17 +28,12 @@ export function DraftNoticeSheet(): ReactElement | null {
       onClose={dismissNotice}
       footer={<Button label={t('notice.dismiss')} onPress={dismissNotice} />}
     >
-      <IconTile icon={notice.kind === 'damaged' ? 'warning' : 'phone-portrait'} tone="warning" />
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
-          {t(`notice.${notice.kind}.title`)}
-        </Text>
-        <Text color="textSecondary">{message}</Text>
-      </View>
+      <SheetHeading
+        icon={notice.kind === 'damaged' ? 'warning' : 'phone-portrait'}
+        tone="warning"
+        title={t(`notice.${notice.kind}.title`)}
+        message={message}
+      />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
-});

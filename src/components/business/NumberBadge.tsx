@@ -2,17 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/design-system';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing, type ColorName } from '@/design-system';
 
 export const BADGE_SIZE = 28;
 
-/** The number of a stop or a group, in the `color` of its map marker. */
-export function NumberBadge({ number, color }: { number: number; color: string }): ReactElement {
+interface NumberBadgeProps {
+  number: number;
+  backgroundColor: string;
+  color?: ColorName;
+}
+
+/** The number of a stop or a group, coloured like its map marker. */
+export function NumberBadge({
+  number,
+  backgroundColor,
+  color = 'onPrimary',
+}: NumberBadgeProps): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: color }]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <Text
         variant="captionStrong"
-        color="onPrimary"
+        color={color}
         tabular
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
