@@ -14,6 +14,7 @@ import { getBatchPickup } from '@/store/sync';
 import { formatCoordinates, formatCount } from '@/utils/format';
 
 import type { Resource } from '../resource';
+import { areStopsTracked } from '../stopStatus';
 import { BatchSummary } from './BatchSummary';
 import { StopListSkeleton } from './Skeletons';
 import { STOP_NUMBER_SIZE, StopRow } from './StopRow';
@@ -72,7 +73,7 @@ export function BatchContent(props: BatchContentProps): ReactElement {
     () => (statusFilter ? stops.filter(({ status }) => status === statusFilter) : stops),
     [stops, statusFilter],
   );
-  const showsStatus = batch.status !== 'draft' && batch.status !== 'cancelled';
+  const showsStatus = areStopsTracked(batch.status);
   const areStopsOutdated =
     stopList.data !== undefined && stopList.data.batchVersion < batch.version;
   const hasRefreshFailed = Boolean(batchResource.error ?? (areStopsOutdated && stopList.error));

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui';
 import type { Batch, Stop } from '@/store/api';
 import { getBatchPickup } from '@/store/sync';
 
-import { STOP_TONES } from '../stopTones';
+import { STOP_TONES } from '../stopStatus';
 import { BatchTimeline } from './BatchTimeline';
 import { BatchTotals } from './CashCard';
 import { HeroCard, NoHeroNotice } from './HeroCard';

@@ -9,6 +9,8 @@ import { useServices } from '@/providers/ServicesProvider';
 import type { Batch, BatchHero, Stop } from '@/store/api';
 import { formatAmount, formatPhoneNumber } from '@/utils/format';
 
+import { areStopsTracked } from '../stopStatus';
+
 interface MessageRecipientBarProps {
   stop: Stop;
   batch: Batch;
@@ -24,9 +26,7 @@ export function MessageRecipientBar({
   const { showToast } = useToast();
   const vendor = useVendor();
   const isStopOpen = stop.status === 'pending' || stop.status === 'in_transit';
-  if (!vendor || !isStopOpen || batch.status === 'draft' || batch.status === 'cancelled') {
-    return null;
-  }
+  if (!vendor || !isStopOpen || !areStopsTracked(batch.status)) return null;
 
   const shareMessage = ({ fullName, phone }: BatchHero): void => {
     const greeting = t('stop.messageText', {

@@ -7,7 +7,7 @@ import { spacing } from '@/design-system';
 import type { StopStatusChange } from '@/store/api';
 
 import { useDateTimeText } from '../hooks/useDateTimeText';
-import { STOP_TONES } from '../stopTones';
+import { STOP_TONES } from '../stopStatus';
 
 /** Shows `changes`, which are oldest first, with the newest at the top. */
 export function StopHistory({ changes }: { changes: readonly StopStatusChange[] }): ReactElement {

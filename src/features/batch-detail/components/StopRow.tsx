@@ -11,7 +11,7 @@ import type { Stop } from '@/store/api';
 import { formatAmount } from '@/utils/format';
 
 import { calculateCashDifference } from '../cash';
-import { STOP_TONES } from '../stopTones';
+import { STOP_TONES } from '../stopStatus';
 
 export const STOP_NUMBER_SIZE = 28;
 
@@ -26,7 +26,6 @@ function describeStop(stop: Stop, t: TFunction<'batches'>): string {
 
 interface StopRowProps {
   stop: Stop;
-  /** False in a draft or a cancelled batch, whose stops are not awaiting delivery. */
   showsStatus: boolean;
 }
 

@@ -18,7 +18,7 @@ import { StopHistory } from '../components/StopHistory';
 import { StopSummary } from '../components/StopSummary';
 import { UnavailableView } from '../components/UnavailableView';
 import { useStop } from '../hooks/useStop';
-import { STOP_TONES } from '../stopTones';
+import { areStopsTracked, STOP_TONES } from '../stopStatus';
 
 const STATUS_ICONS: Record<StopStatus, IconName> = {
   pending: 'time',
@@ -48,7 +48,7 @@ export function StopDetailScreen(): ReactElement {
   const title = batch
     ? t('stop.titleWithTotal', { sequence, total: formatCount(batch.stopCount) })
     : t('stop.titleWithNumber', { sequence });
-  const showsStatus = stop.batchStatus !== 'draft' && stop.batchStatus !== 'cancelled';
+  const showsStatus = areStopsTracked(stop.batchStatus);
 
   return (
     <Screen testID="stop-detail">

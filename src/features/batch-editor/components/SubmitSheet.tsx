@@ -5,15 +5,20 @@ import { StyleSheet } from 'react-native';
 import { Card, ConfirmSheet, ListItem, Metric } from '@/components/ui';
 import { spacing } from '@/design-system';
 import { useAppSelector } from '@/store/hooks';
-import { NEW_STOP_FORM_KEY, selectStopForms, type Draft } from '@/store/slices/drafts';
+import {
+  NEW_STOP_FORM_KEY,
+  selectEditedStopIds,
+  selectStopForms,
+  type Draft,
+} from '@/store/slices/drafts';
 import { createCountOptions, formatAmount } from '@/utils/format';
 
 import type { SubmitFlow } from '../hooks/useSubmitFlow';
 
 function UnfinishedWorkSummary({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation('editor');
-  const formKeys = Object.keys(useAppSelector((state) => selectStopForms(state, draft.id)));
-  const editedStopCount = formKeys.filter((formKey) => formKey !== NEW_STOP_FORM_KEY).length;
+  const stopForms = useAppSelector((state) => selectStopForms(state, draft.id));
+  const editedStopCount = useAppSelector((state) => selectEditedStopIds(state, draft.id).length);
 
   return (
     <Card variant="tinted" padded={false} style={styles.workList}>
@@ -23,7 +28,7 @@ function UnfinishedWorkSummary({ draft }: { draft: Draft }): ReactElement {
           title={t('submit.unfinished.importRows', createCountOptions(draft.importRows.length))}
         />
       )}
-      {formKeys.includes(NEW_STOP_FORM_KEY) && (
+      {NEW_STOP_FORM_KEY in stopForms && (
         <ListItem icon="create-outline" title={t('submit.unfinished.newStop')} />
       )}
       {editedStopCount > 0 && (
