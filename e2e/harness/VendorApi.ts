@@ -16,7 +16,7 @@ export function createEmail(): string {
 }
 
 /** Sends a JSON request to the real API, and throws on an error status. */
-export async function requestApi<T>(
+async function requestApi<T>(
   method: string,
   path: string,
   { token, body }: { token?: string; body?: unknown } = {},

@@ -12,7 +12,7 @@ function hasInputInMessage(error: Error): boolean {
 }
 
 /** An allow-list: driver and parser errors carry row values and request bodies in other fields. */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { name: type, message, stack } = error;
   const code = 'code' in error ? error.code : undefined;

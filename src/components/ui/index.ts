@@ -29,7 +29,7 @@ export { ProgressBar } from './ProgressBar';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
-export { SelectField, type SelectOption } from './SelectField';
+export { SelectField } from './SelectField';
 export { SheetHeading } from './SheetHeading';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Stepper, type Step } from './Stepper';

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/services/types';
 
 /** The format of every stored entry. Changing a format needs a new version and a migration. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export const PREFERENCES_KEY = 'soma:preferences';
 

@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../../validation.ts';
 
 export const cityQuerySchema = z.object({ cityId: idSchema });
 
-export const pointSchema = z.object({ lat: z.number(), lng: z.number() }).meta({ id: 'Point' });
+const pointSchema = z.object({ lat: z.number(), lng: z.number() }).meta({ id: 'Point' });
 
 export const citySchema = z
   .object({

@@ -70,8 +70,6 @@ const dashboardComparisonSchema = z
   })
   .meta({ id: 'DashboardComparison' });
 
-export type DashboardComparison = z.infer<typeof dashboardComparisonSchema>;
-
 export const cashStatementSchema = z
   .object({
     from: z.iso.date(),

@@ -1,3 +1,2 @@
-/** @public */
-export { findLocationInText, parseLocationText } from './parseLocationText';
+export { findLocationInText } from './parseLocationText';
 export type { ParsedLocation } from './types';
