@@ -36,6 +36,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.scenes.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: [
     {

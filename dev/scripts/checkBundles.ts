@@ -1,4 +1,4 @@
-// Exports the production bundles, and fails if one contains development code.
+// Exports the production bundles, and fails if one contains development code or is too large.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
@@ -9,6 +9,7 @@ import { RELEASE_ENVIRONMENT } from './releaseEnvironment';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['android', 'ios'] as const;
+const MAX_MEGABYTES = 10;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|test|e2e|bench)\/|^\/server\/(?!src\/domain\/)|^\/(app|src)\/.*\.test\.tsx?$/;
 
@@ -62,6 +63,7 @@ const { fileMetadata } = readOutputJson<{
 }>('metadata.json');
 for (const platform of PLATFORMS) {
   assertNoDevelopmentSources(fileMetadata[platform].bundle);
-  const megabytes = measureMegabytes(fileMetadata[platform]).toFixed(2);
-  console.log(`${platform}: no development code; ${megabytes} MB with assets.`);
+  const megabytes = measureMegabytes(fileMetadata[platform]);
+  console.log(`${platform}: no development code; ${megabytes.toFixed(2)} MB with assets.`);
+  assert.ok(megabytes < MAX_MEGABYTES, `The ${platform} export must be under ${MAX_MEGABYTES} MB.`);
 }

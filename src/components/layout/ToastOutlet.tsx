@@ -25,7 +25,7 @@ export function ToastOutlet({ bottomInset, offset }: ToastOutletProps): ReactEle
       offset={{ opened: bottomInset }}
       style={[styles.container, { bottom: bottomInset + offset + spacing.md }]}
     >
-      <View role="status" style={styles.toast}>
+      <View testID="toast" role="status" style={styles.toast}>
         <CompactFontScale>
           <Text color="onInverse" weight="medium" style={styles.message}>
             {message}
