@@ -13,3 +13,8 @@ export function listStopMoves(index: number, stopCount: number): StopMove[] {
   if (index < lastIndex - 1) moves.push({ name: 'bottom', toIndex: lastIndex });
   return moves;
 }
+
+/** Returns the smallest stop count for which the stop at `index` has the same move names. */
+export function capStopCount(index: number, stopCount: number): number {
+  return Math.min(stopCount, index + 3);
+}

@@ -1,4 +1,3 @@
-export { ApprovalNotice } from './components/ApprovalNotice';
 export { AboutScreen } from './screens/AboutScreen';
 export { AppearanceScreen } from './screens/AppearanceScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';

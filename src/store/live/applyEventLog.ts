@@ -34,6 +34,8 @@ function patchHeroes(log: EventLog): AppThunk {
           .getUnversionedEventsSince(startedTimeStamp)
           .flatMap((event) => (event.type === 'hero.availability' ? [[event.heroId, event]] : [])),
       );
+      // This runs on every change of the cache, and Immer makes a proxy of each hero that it visits.
+      if (eventsByHeroId.size === 0) continue;
       dispatch(
         updateQueryData('listHeroes', arg, ({ items }) => {
           for (const hero of items) {

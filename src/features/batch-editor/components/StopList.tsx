@@ -13,6 +13,7 @@ import type { Draft, DraftStop } from '@/store/slices/drafts';
 import type { DraftProblems } from '../draftProblems';
 import { useDragReorder } from '../hooks/useDragReorder';
 import { useStopActions } from '../hooks/useStopActions';
+import { capStopCount } from '../stopMoves';
 import { StopOptionsSheet } from './StopOptionsSheet';
 import { DRAG_DELAY_MS, StopRow } from './StopRow';
 
@@ -53,7 +54,7 @@ export function StopList({
         draftId={draftId}
         stop={item}
         index={index}
-        stopCount={stops.length}
+        cappedStopCount={capStopCount(index, stops.length)}
         pickup={pickup}
         tariff={tariff}
         problem={problems.byStopId.get(item.id)}

@@ -36,7 +36,8 @@ const renderRemoveBackground = (): ReactElement => <RemoveBackground />;
 
 interface StopRowProps extends StopSummaryProps {
   draftId: string;
-  stopCount: number;
+  /** Unlike the stop count, it does not render every row again when a stop is added. */
+  cappedStopCount: number;
   disabled: boolean;
   actions: StopActions;
   onShowOptions: (stopId: string) => void;
@@ -45,7 +46,7 @@ interface StopRowProps extends StopSummaryProps {
 /** A tap edits the stop, a long press drags it, and a swipe to the left removes it. */
 export const StopRow = memo(function StopRow({
   draftId,
-  stopCount,
+  cappedStopCount,
   disabled,
   actions,
   onShowOptions,
@@ -55,7 +56,7 @@ export const StopRow = memo(function StopRow({
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const drag = useReorderableDrag();
-  const moves = listStopMoves(index, stopCount);
+  const moves = listStopMoves(index, cappedStopCount);
   const accessibilityActions = [
     ...moves.map(({ name }) => ({ name, label: t(`stop.moves.${name}`) })),
     { name: 'remove', label: t('stop.remove') },
@@ -67,9 +68,8 @@ export const StopRow = memo(function StopRow({
   }
 
   function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
-    const move = moves.find(({ name }) => name === actionName);
-    if (move) actions.moveStop(index, move.toIndex);
-    else if (actionName === 'remove') actions.removeStop(stop.id);
+    if (actionName === 'remove') actions.removeStop(stop.id);
+    else actions.applyMove(index, actionName);
   }
 
   return (

@@ -7,10 +7,14 @@ import { useToast } from '@/hooks/useToast';
 import { useAppStore } from '@/store/hooks';
 import { draftActions, selectDraft, type DraftStop } from '@/store/slices/drafts';
 
+import { listStopMoves } from '../stopMoves';
+
 export interface StopActions {
   /** Removes the stop and offers Undo. */
   removeStop: (stopId: string) => void;
   moveStop: (fromIndex: number, toIndex: number) => void;
+  /** Applies the move of that name among the stop's `listStopMoves`, if it has one. */
+  applyMove: (index: number, moveName: string) => void;
 }
 
 /** The functions read the store when called, so their identity survives edits of the draft. */
@@ -26,7 +30,7 @@ export function useStopActions(draftId: string): StopActions {
       return draft && !draft.pendingSubmit ? draft.stops : [];
     }
 
-    return {
+    const actions: StopActions = {
       removeStop(stopId) {
         const index = getEditableStops().findIndex(({ id }) => id === stopId);
         const stop = getEditableStops()[index];
@@ -50,6 +54,12 @@ export function useStopActions(draftId: string): StopActions {
           t('stop.moved', { name: stop.recipientName, number: toIndex + 1 }),
         );
       },
+      applyMove(index, moveName) {
+        const moves = listStopMoves(index, getEditableStops().length);
+        const move = moves.find(({ name }) => name === moveName);
+        if (move) actions.moveStop(index, move.toIndex);
+      },
     };
+    return actions;
   }, [draftId, showToast, store, t]);
 }

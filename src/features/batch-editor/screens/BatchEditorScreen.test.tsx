@@ -138,6 +138,15 @@ describe('the stop list', () => {
     expect(getRecipientNames(getDraft())).toEqual(['Kofi', 'Ama', 'Efua']);
   });
 
+  it('moves a stop to the bottom of a long list by a screen reader action', async () => {
+    const stops = buildNamedStops('Ama', 'Kofi', 'Efua', 'Yaw', 'Esi');
+    const { getDraft } = await renderEditor({ stops });
+
+    runRowAction(0, 'bottom');
+
+    expect(getRecipientNames(getDraft())).toEqual(['Kofi', 'Efua', 'Yaw', 'Esi', 'Ama']);
+  });
+
   it("moves a stop from its handle's menu", async () => {
     const { getDraft } = await renderEditor({ stops: buildNamedStops('Ama', 'Kofi', 'Efua') });
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { sizes, spacing } from '@/design-system';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
+import type { BatchRow } from '../batchRows';
 import type { BatchList } from '../hooks/useBatchList';
 import { BatchRowCard } from './BatchRowCard';
 
@@ -26,6 +27,15 @@ interface BatchListViewProps {
 export function BatchListView({ list, today, emptyView }: BatchListViewProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   const refreshControl = <RefreshControl {...usePullToRefresh(list.refetch)} />;
+  // With a new function, FlashList would render every mounted row at each step of a request.
+  const renderRow = useCallback<ListRenderItem<BatchRow>>(
+    ({ item }) => (
+      <View style={styles.row}>
+        <BatchRowCard row={item} today={today} />
+      </View>
+    ),
+    [today],
+  );
 
   if (list.rows.length === 0 && !list.hasNextPage) {
     return (
@@ -49,11 +59,7 @@ export function BatchListView({ list, today, emptyView }: BatchListViewProps): R
       data={list.rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <BatchRowCard row={item} today={today} />
-        </View>
-      )}
+      renderItem={renderRow}
       ListHeaderComponent={<ListNotice list={list} />}
       ListFooterComponent={<ListFooter list={list} />}
       // With it on, a new batch would be inserted above the visible area.

@@ -2,12 +2,11 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
 import { useListBatchPagesInfiniteQuery } from '@/store/api';
-import { useAppSelector } from '@/store/hooks';
-import { selectListedDrafts, selectLocalBatchIds } from '@/store/slices/drafts';
 
 import { filterBatches, filterDrafts, isFiltered, type ListFilter } from '../batchFilters';
 import { mergeBatchRows, type BatchRow } from '../batchRows';
 import { useBatchPages, type BatchPages } from './useBatchPages';
+import { useLocalDrafts } from './useLocalDrafts';
 
 export interface BatchList extends BatchPages {
   rows: BatchRow[];
@@ -19,8 +18,7 @@ export interface BatchList extends BatchPages {
 export function useBatchList(filter: ListFilter, today: string): BatchList {
   const pages = useBatchPages(filter, today);
   const { batches, canLoadNextPage } = pages;
-  const drafts = useAppSelector(selectListedDrafts);
-  const localBatchIds = useAppSelector(selectLocalBatchIds);
+  const { drafts, localBatchIds } = useLocalDrafts();
 
   // A filter that cannot be loaded is applied to the saved unfiltered list.
   const needsFallback = !batches && Boolean(pages.error) && isFiltered(filter);

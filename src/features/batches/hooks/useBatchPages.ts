@@ -34,12 +34,14 @@ export function useBatchPages({ period, status, query }: ListFilter, today: stri
   const result = useListBatchPagesInfiniteQuery(apiFilter);
   const { currentData, fulfilledTimeStamp = 0, isFetching, isError, fetchNextPage } = result;
 
+  // A boolean, so that a refetch that changes nothing keeps the rows.
+  const isReceivedToday = isOnDate(fulfilledTimeStamp, today);
   const batches = useMemo(() => {
     const items = currentData?.pages.flatMap((page) => page.items);
     // The server's day bounds hold for a response received today, even if the phone's date is wrong.
-    if (!items || isOnDate(fulfilledTimeStamp, today)) return items;
+    if (!items || isReceivedToday) return items;
     return isSavedListCurrent(items, period, today) ? items : undefined;
-  }, [currentData, fulfilledTimeStamp, period, today]);
+  }, [currentData, isReceivedToday, period, today]);
 
   const hasNextPage = batches !== undefined && result.hasNextPage;
   const canLoadNextPage = hasNextPage && isOnline && !isError;

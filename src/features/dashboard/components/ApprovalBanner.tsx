@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApprovalNotice } from '@/components/business/ApprovalNotice';
 import { Card, Notice, Stepper, type Step } from '@/components/ui';
-import { ApprovalNotice } from '@/features/profile';
 import type { Vendor } from '@/store/api';
 
 export function ApprovalBanner({ vendor }: { vendor: Vendor }): ReactElement {

@@ -7,10 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { BatchCardSkeleton } from '@/components/business/BatchCard';
 import { Button, EmptyView, SectionHeader, SkeletonGroup } from '@/components/ui';
 import { spacing } from '@/design-system';
-import { BatchRowCard, mergeBatchRows, type Period } from '@/features/batches';
+import { BatchRowCard, mergeBatchRows, useLocalDrafts, type Period } from '@/features/batches';
 import { useListBatchesQuery } from '@/store/api';
-import { useAppSelector } from '@/store/hooks';
-import { selectListedDrafts, selectLocalBatchIds } from '@/store/slices/drafts';
 import { createCountOptions } from '@/utils/format';
 
 import type { DashboardState } from '../hooks/useDashboard';
@@ -30,8 +28,7 @@ export function RecentBatches({
   today,
 }: RecentBatchesProps): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  const drafts = useAppSelector(selectListedDrafts);
-  const localBatchIds = useAppSelector(selectLocalBatchIds);
+  const { drafts, localBatchIds } = useLocalDrafts();
   const [visibleRowCount, setVisibleRowCount] = useState(ROWS_PER_STEP);
   const rows = mergeBatchRows(dashboard.recentBatches, drafts, localBatchIds);
   const nextRowCount = Math.min(rows.length - visibleRowCount, ROWS_PER_STEP);

@@ -18,11 +18,21 @@ function isUnfinished({ status }: Batch): boolean {
 }
 
 export function useDashboard(period: Period, today: string): DashboardState {
-  const result = useGetDashboardQuery({ period });
-  const { data, currentData, fulfilledTimeStamp = 0 } = result;
+  // Only these fields are selected, so that a refetch that changes nothing renders nothing.
+  const { data, currentData, isReceivedToday, error, refetch } = useGetDashboardQuery(
+    { period },
+    {
+      selectFromResult: (result) => ({
+        data: result.data,
+        currentData: result.currentData,
+        isReceivedToday: isOnDate(result.fulfilledTimeStamp ?? 0, today),
+        error: result.isError ? result.error : undefined,
+      }),
+    },
+  );
 
   // A response received today is current even if the phone's date differs from the server's.
-  const isCurrent = currentData?.date === today || isOnDate(fulfilledTimeStamp, today);
+  const isCurrent = currentData?.date === today || isReceivedToday;
   const figures = isCurrent || period === 'all' ? currentData : undefined;
 
   return {
@@ -30,7 +40,7 @@ export function useDashboard(period: Period, today: string): DashboardState {
     isFromEarlierDay: figures !== undefined && !isCurrent,
     // Unfinished batches belong to every period, so any earlier response can supply them.
     recentBatches: figures?.recentBatches ?? data?.recentBatches.filter(isUnfinished) ?? [],
-    error: result.isError ? result.error : undefined,
-    refetch: result.refetch,
+    error,
+    refetch,
   };
 }

@@ -6,6 +6,7 @@ import { renderApp } from '@test/renderApp';
 import { buildCashStatement, buildDashboard } from '@test/reportFixtures';
 import { advanceTime, flushRequests } from '@test/timers';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Dashboard } from '@/store/api';
 import { draftActions } from '@/store/slices/drafts';
@@ -203,6 +204,21 @@ describe('recent batches', () => {
     await pressButton(/B-260611-0007/);
 
     expect(app.getPathname()).toBe('/batches/batch-1');
+  });
+
+  it('takes a change of the drafts only once it is focused again', async () => {
+    const app = await renderApp({ routes: { '(vendor)/probe': () => null } });
+    act(() => router.push('/probe'));
+
+    act(() => {
+      app.store.dispatch(
+        draftActions.createDraft({ pickup: OSU_PICKUP, stops: [buildStopFields()] }),
+      );
+    });
+    expect(screen.queryByText(/Saved on this phone/, { includeHiddenElements: true })).toBeNull();
+    act(() => router.back());
+
+    expect(screen.getByText(/1 stop · Saved on this phone/)).toBeOnTheScreen();
   });
 
   it('lists a draft of the phone without a network', async () => {

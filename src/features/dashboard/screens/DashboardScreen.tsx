@@ -25,7 +25,9 @@ export function DashboardScreen(): ReactElement {
   const today = useToday();
   const startDraft = useStartDraft();
   const [period, setPeriod] = useState<Period>('today');
-  const { data: vendor, refetch: refetchVendor } = useGetVendorQuery();
+  const { vendor, refetch: refetchVendor } = useGetVendorQuery(undefined, {
+    selectFromResult: ({ data }) => ({ vendor: data }),
+  });
   const dashboard = useDashboard(period, today);
   const refreshProps = usePullToRefresh(() => Promise.all([dashboard.refetch(), refetchVendor()]));
   const isApproved = vendor?.approvalStatus === 'approved';

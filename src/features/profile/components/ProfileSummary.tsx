@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ApprovalBadge } from '@/components/business/ApprovalBadge';
+import { ApprovalNotice } from '@/components/business/ApprovalNotice';
 import { LocationCard } from '@/components/business/LocationCard';
 import { Avatar, ListItem, Text } from '@/components/ui';
 import { spacing } from '@/design-system';
@@ -12,7 +13,6 @@ import type { Vendor } from '@/store/api';
 import { formatCoordinates, formatInternationalPhoneNumber } from '@/utils/format';
 
 import type { ProfileValues } from '../profileValues';
-import { ApprovalNotice } from './ApprovalNotice';
 import { ListSection } from './ListSection';
 
 export function ProfileSummary({ vendor }: { vendor: Vendor }): ReactElement {

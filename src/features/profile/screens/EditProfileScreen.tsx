@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ApprovalNotice } from '@/components/business/ApprovalNotice';
 import { FormScrollView, Header, Screen } from '@/components/layout';
 import { ConfirmSheet, DiscardSheet, Notice } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -11,7 +12,6 @@ import { useToast } from '@/hooks/useToast';
 import { useVendor } from '@/hooks/useVendor';
 import { useListCitiesQuery, type Vendor } from '@/store/api';
 
-import { ApprovalNotice } from '../components/ApprovalNotice';
 import { ProfileFields } from '../components/ProfileFields';
 import { SaveProfileBar } from '../components/SaveProfileBar';
 import { useSaveProfile } from '../hooks/useSaveProfile';
