@@ -6,10 +6,18 @@ import type { Services } from '@/services/types';
 import { recordNetworkError } from '../slices/connectivitySlice';
 import { endSession, selectToken, type SessionState } from '../slices/sessionSlice';
 import { createLocalError, type ApiError } from './apiError';
-import { sendRequest, type ApiRequest, type ResponseMeta } from './sendRequest';
+import {
+  sendConditionalRequest,
+  sendRequest,
+  type ApiRequest,
+  type ResponseMeta,
+} from './sendRequest';
 
 /** How long a response is reused by a newly mounted screen before it is fetched again. */
 const FRESH_SECONDS = 60;
+
+/** Large, requested at every launch, and marked `no-store`, so no HTTP cache revalidates it. */
+const CONDITIONAL_ENDPOINT = 'listRecipients';
 
 const TAG_TYPES = [
   'Vendor',
@@ -34,12 +42,16 @@ const sendAuthenticatedRequest: BaseQueryFn<
   ApiError,
   object,
   ResponseMeta
-> = async (request, { dispatch, getState, extra }) => {
+> = async (request, { dispatch, getState, extra, endpoint, queryCacheKey = '' }) => {
   const { services } = extra as { services: Services };
   const getToken = (): string | null => selectToken(getState() as { session: SessionState });
   const token = getToken();
+  const connection = { apiUrl: services.apiUrl, token };
+  const cachedData = (getState() as { api: ApiState }).api.queries[queryCacheKey]?.data;
 
-  const result = await sendRequest({ apiUrl: services.apiUrl, token }, request);
+  const result = await (endpoint === CONDITIONAL_ENDPOINT
+    ? sendConditionalRequest(connection, request, cachedData)
+    : sendRequest(connection, request));
 
   // A response to an earlier session must neither fill the cache nor end the present session.
   if (getToken() !== token) return { error: createLocalError('cancelled') };

@@ -84,3 +84,20 @@ export async function sendRequest(connection: Connection, request: ApiRequest): 
     clearTimeout(timer);
   }
 }
+
+/**
+ * Sends a GET request that the server answers with 304 while `cachedData` is current. The ETag is
+ * added to the returned data, so that it is cached and saved on the phone together with it.
+ */
+export async function sendConditionalRequest(
+  connection: Connection,
+  request: ApiRequest,
+  cachedData: unknown,
+): Promise<ApiResult> {
+  const etag = (cachedData as Partial<ResponseMeta> | undefined)?.etag ?? undefined;
+  const headers = { ...request.headers, 'If-None-Match': etag };
+  const result = await sendRequest(connection, { ...request, headers });
+  if (etag && result.error?.status === 304) return { data: cachedData, meta: { etag } };
+  if (result.error) return result;
+  return { ...result, data: { ...(result.data as object), etag: result.meta.etag } };
+}
