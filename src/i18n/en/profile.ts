@@ -94,7 +94,7 @@ export const profile = {
     unsyncedTitle_one: '1 draft is only on this phone',
     unsyncedTitle_other: '{{count}} drafts are only on this phone',
     unsyncedMessage:
-      'Signing out deletes what hasn’t been saved to your account. To keep it, stay signed in, finish any half-typed stops and connect to the internet.',
+      'Signing out deletes what hasn’t been saved to your account. To keep it, stay signed in, finish any half-typed stops or pasted rows, and connect to the internet.',
     unsyncedConfirm: 'Sign out and delete',
     confirm: 'Yes, sign out',
     cancel: 'Stay signed in',
