@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 
 import { useAppDispatch } from '@/store/hooks';
-import { draftActions, type NewDraft } from '@/store/slices/drafts';
+import { draftActions, getPickup, type NewDraft } from '@/store/slices/drafts';
 
 import { useVendor } from './useVendor';
 
@@ -15,11 +15,7 @@ export function useStartDraft(): (content?: Partial<NewDraft>) => void {
     // The second tap of a double tap would stack another blank editor on the first.
     const isRepeatedTap = !content && !navigation.isFocused();
     if (!vendor || isRepeatedTap) return;
-    const pickup = {
-      lat: vendor.pickupLat,
-      lng: vendor.pickupLng,
-      addressText: vendor.pickupAddressText ?? '',
-    };
+    const pickup = getPickup(vendor);
     const { payload: draft } = dispatch(draftActions.createDraft({ pickup, ...content }));
     router.push(`/drafts/${draft.id}`);
   };

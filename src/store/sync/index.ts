@@ -1,5 +1,4 @@
 export { discardDraftIfBlank } from './discardDraftIfBlank';
 export { openServerDraft } from './openServerDraft';
 export { refreshDraft, submitDraft, syncDraft } from './queuedSync';
-export { getBatchPickup } from './remoteBatch';
 export type { SyncOutcome } from './types';

@@ -2,7 +2,7 @@ import { createId } from '@/utils/createId';
 
 import { api, toApiError, type Batch, type Stop } from '../api';
 import { createLocalError } from '../api/apiError';
-import { getStopFields } from '../slices/drafts/draft';
+import { getPickup, getStopFields } from '../slices/drafts/draft';
 import type { DraftContent, DraftStop, RemoteChange } from '../slices/drafts/types';
 import type { AppThunk } from '../types';
 
@@ -39,12 +39,8 @@ export function fetchContent(
       id: idsByServerId.get(stop.id) ?? createId(),
       serverId: stop.id,
     });
-    return { pickup: getBatchPickup(batch), note: batch.note ?? '', stops: items.map(toDraftStop) };
+    return { pickup: getPickup(batch), note: batch.note ?? '', stops: items.map(toDraftStop) };
   };
-}
-
-export function getBatchPickup(batch: Batch): DraftContent['pickup'] {
-  return { lat: batch.pickupLat, lng: batch.pickupLng, addressText: batch.pickupAddressText ?? '' };
 }
 
 export function getRemoteChange(batch: Batch | null): RemoteChange {

@@ -10,7 +10,7 @@ import { Chip, ChipRow, Divider, IconTile, ListItem, SectionHeader, Text } from 
 import { sizes, spacing } from '@/design-system';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Batch, Stop, StopList } from '@/store/api';
-import { getBatchPickup } from '@/store/sync';
+import { getPickup } from '@/store/slices/drafts';
 import { formatCoordinates, formatCount } from '@/utils/format';
 
 import type { Resource } from '../resource';
@@ -35,7 +35,7 @@ function RowSeparator(): ReactElement {
 
 function PickupAndNote({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation('batches');
-  const pickup = getBatchPickup(batch);
+  const pickup = getPickup(batch);
   return (
     <View style={[styles.inset, styles.footer]}>
       <Divider />

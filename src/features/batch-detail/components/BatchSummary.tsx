@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RouteMap } from '@/components/business/RouteMap';
 import { Notice } from '@/components/ui';
 import type { Batch, Stop } from '@/store/api';
-import { getBatchPickup } from '@/store/sync';
+import { getPickup } from '@/store/slices/drafts';
 
 import { STOP_TONES } from '../stopStatus';
 import { BatchTimeline } from './BatchTimeline';
@@ -28,7 +28,7 @@ export function BatchSummary({ batch, stops, mapOverlay }: BatchSummaryProps): R
 
   return (
     <>
-      <RouteMap pickup={getBatchPickup(batch)} stops={mapStops} height={MAP_HEIGHT}>
+      <RouteMap pickup={getPickup(batch)} stops={mapStops} height={MAP_HEIGHT}>
         {mapOverlay}
       </RouteMap>
       <BatchTimeline batch={batch} />

@@ -2,10 +2,8 @@ import { sumAmounts } from '@domain/money';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ModalSheet, Notice, Text } from '@/components/ui';
-import { spacing } from '@/design-system';
+import { Button, ModalSheet, Notice, SheetHeading } from '@/components/ui';
 import type { Stop } from '@/store/api';
 import { createCountOptions, formatAmount } from '@/utils/format';
 
@@ -57,6 +55,8 @@ export function CopySheet(props: CopySheetProps): ReactElement {
   const { t } = useTranslation(['batches', 'common']);
   const totalCod = sumAmounts(stops.map(({ codAmount }) => codAmount));
   const asksAboutCod = purpose === 'repeat' && totalCod > 0;
+  const message = t('copy.message', createCountOptions(stops.length));
+  const codQuestion = t('copy.codQuestion', { amount: formatAmount(totalCod) });
   const resentStops = useResentStops(isVisible && purpose === 'retry' ? stops : []);
   const remainingStops = stops.filter((stop) => !resentStops.includes(stop));
   const canSkipResent = resentStops.length > 0 && remainingStops.length > 0;
@@ -99,22 +99,14 @@ export function CopySheet(props: CopySheetProps): ReactElement {
 
   return (
     <ModalSheet visible={isVisible} footer={footer} onClose={onClose}>
-      <IconTile icon={purpose === 'repeat' ? 'repeat' : 'refresh'} tone="success" />
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
-          {t(`copy.${purpose}Title`)}
-        </Text>
-        <Text color="textSecondary">
-          {t('copy.message', createCountOptions(stops.length))}
-          {asksAboutCod && ` ${t('copy.codQuestion', { amount: formatAmount(totalCod) })}`}
-        </Text>
-      </View>
+      <SheetHeading
+        icon={purpose === 'repeat' ? 'repeat' : 'refresh'}
+        tone="success"
+        title={t(`copy.${purpose}Title`)}
+        message={asksAboutCod ? `${message} ${codQuestion}` : message}
+      />
       <StopsNotice kind="resent" stops={resentStops} />
       <StopsNotice kind="wrongPin" stops={stops.filter(hasWrongPin)} />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
-});

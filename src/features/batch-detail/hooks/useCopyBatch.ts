@@ -1,7 +1,7 @@
 import { useStartDraft } from '@/hooks/useStartDraft';
 import { useVendor } from '@/hooks/useVendor';
 import type { Batch, Stop } from '@/store/api';
-import { getBatchPickup } from '@/store/sync';
+import { getPickup } from '@/store/slices/drafts';
 
 import { copyStops } from '../stopCopies';
 
@@ -12,7 +12,7 @@ export function useCopyBatch(batch: Batch): (stops: readonly Stop[], keepsCod: b
   const isSameCity = useVendor()?.cityId === batch.cityId;
   return (stops, keepsCod) =>
     startDraft({
-      ...(isSameCity && { pickup: getBatchPickup(batch) }),
+      ...(isSameCity && { pickup: getPickup(batch) }),
       note: batch.note ?? '',
       stops: copyStops(stops, keepsCod),
     });

@@ -7,7 +7,7 @@ import { isSamePoint } from '@/components/business/routeMapModel';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/design-system';
 import type { Vendor } from '@/store/api';
-import type { Pickup } from '@/store/slices/drafts';
+import { getPickup, type Pickup } from '@/store/slices/drafts';
 import { formatCoordinates } from '@/utils/format';
 
 import type { PointProblem } from '../draftProblems';
@@ -31,7 +31,7 @@ export function PickupRow({
   const { t } = useTranslation('editor');
   const styles = useStyles();
 
-  const isUsualPickup = isSamePoint(pickup, { lat: vendor.pickupLat, lng: vendor.pickupLng });
+  const isUsualPickup = isSamePoint(pickup, getPickup(vendor));
   const address =
     pickup.addressText || (isUsualPickup ? vendor.businessName : formatCoordinates(pickup));
 

@@ -1,14 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsApproved } from '@/hooks/useIsApproved';
 import { useToast } from '@/hooks/useToast';
-import { useVendor } from '@/hooks/useVendor';
 
 /** Announces a change to `approved`, the only status that has no banner. */
 export function useApprovalToast(): void {
   const { t } = useTranslation('live');
   const { showToast } = useToast();
-  const isApproved = useVendor()?.approvalStatus === 'approved';
+  const isApproved = useIsApproved();
   const wasApproved = useRef(isApproved);
 
   useEffect(() => {

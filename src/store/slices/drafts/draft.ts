@@ -3,7 +3,7 @@ import { calculateStopPrice, type Tariff } from '@domain/pricing';
 
 import { createId } from '@/utils/createId';
 
-import type { Stop } from '../../api/endpoints.generated';
+import type { Batch, Stop, Vendor } from '../../api/endpoints.generated';
 import type { ImportRow } from './importRow';
 import type { Draft, DraftContent, DraftStop, Pickup, StopFields, StopForms } from './types';
 
@@ -37,6 +37,10 @@ export function getStopFields(stop: StopFields | Stop): StopFields {
     instructions: stop.instructions ?? '',
     isLocationApproximate: stop.isLocationApproximate,
   };
+}
+
+export function getPickup({ pickupLat, pickupLng, pickupAddressText }: Batch | Vendor): Pickup {
+  return { lat: pickupLat, lng: pickupLng, addressText: pickupAddressText ?? '' };
 }
 
 export function buildStop(fields: StopFields): DraftStop {

@@ -1,6 +1,7 @@
 export {
   calculateTotalCod,
   calculateTotalCost,
+  getPickup,
   getStopFields,
   hasLocalOnlyWork,
   hasUnsyncedContent,
