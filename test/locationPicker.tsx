@@ -17,7 +17,7 @@ export async function renderPicker(
 ): Promise<{ onConfirm: jest.Mock; onClose: jest.Mock }> {
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   const props = { cityId: CITY.id, value: null, pickup: PICKUP_POINT, ...handlers, ...overrides };
-  await renderComponent(<LocationPicker isVisible {...props} />, options);
+  await renderComponent(<LocationPicker visible {...props} />, options);
   // On iOS a modal waits for the dismissal of the previous one.
   await screen.findByTestId('location-picker');
   await flushRequests();

@@ -92,23 +92,23 @@ export function BatchControls(props: BatchControlsProps): ReactElement {
         }))}
         onClose={onCloseMenu}
       />
-      <CancelSheet isVisible={openSheet === 'cancel'} batch={batch} onClose={closeSheet} />
+      <CancelSheet visible={openSheet === 'cancel'} batch={batch} onClose={closeSheet} />
       <CancelSheet
-        isVisible={openSheet === 'cancelAndCopy'}
+        visible={openSheet === 'cancelAndCopy'}
         batch={batch}
         openCopy={() => copyBatch(stops, true)}
         onClose={closeSheet}
       />
-      <DeleteSheet isVisible={openSheet === 'delete'} batchId={batch.id} onClose={closeSheet} />
+      <DeleteSheet visible={openSheet === 'delete'} batchId={batch.id} onClose={closeSheet} />
       <CopySheet
-        isVisible={openSheet === 'repeat'}
+        visible={openSheet === 'repeat'}
         purpose="repeat"
         stops={stops}
         onCopy={copyBatch}
         onClose={closeSheet}
       />
       <CopySheet
-        isVisible={openSheet === 'retryFailed'}
+        visible={openSheet === 'retryFailed'}
         purpose="retry"
         stops={failedStops}
         onCopy={copyBatch}

@@ -9,7 +9,7 @@ import type { Batch } from '@/store/api';
 import { useBatchWrite } from '../hooks/useBatchWrite';
 
 interface CancelSheetProps {
-  isVisible: boolean;
+  visible: boolean;
   batch: Batch;
   /** When set, the sheet offers "Cancel and edit a copy", and calls this after cancelling. */
   openCopy?: () => void;
@@ -17,7 +17,7 @@ interface CancelSheetProps {
 }
 
 export function CancelSheet(props: CancelSheetProps): ReactElement {
-  const { isVisible, batch, openCopy, onClose } = props;
+  const { visible, batch, openCopy, onClose } = props;
   const { t } = useTranslation('batches');
   const isOnline = useIsOnline();
   const { showToast } = useToast();
@@ -46,7 +46,7 @@ export function CancelSheet(props: CancelSheetProps): ReactElement {
 
   return (
     <ConfirmSheet
-      visible={isVisible}
+      visible={visible}
       tone="danger"
       icon={openCopy ? 'copy' : 'close-circle'}
       title={t(`${wording}.title`, { reference })}

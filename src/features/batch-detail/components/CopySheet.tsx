@@ -42,7 +42,7 @@ function StopsNotice({ kind, stops }: StopsNoticeProps): ReactElement | null {
 }
 
 interface CopySheetProps {
-  isVisible: boolean;
+  visible: boolean;
   /** A retry keeps the COD amounts without asking, since the failed stops collected nothing. */
   purpose: 'repeat' | 'retry';
   stops: readonly Stop[];
@@ -51,19 +51,19 @@ interface CopySheetProps {
 }
 
 export function CopySheet(props: CopySheetProps): ReactElement {
-  const { isVisible, purpose, stops, onCopy, onClose } = props;
+  const { visible, purpose, stops, onCopy, onClose } = props;
   const { t } = useTranslation(['batches', 'common']);
   const totalCod = sumAmounts(stops.map(({ codAmount }) => codAmount));
   const asksAboutCod = purpose === 'repeat' && totalCod > 0;
   const message = t('copy.message', createCountOptions(stops.length));
   const codQuestion = t('copy.codQuestion', { amount: formatAmount(totalCod) });
-  const resentStops = useResentStops(isVisible && purpose === 'retry' ? stops : []);
+  const resentStops = useResentStops(visible && purpose === 'retry' ? stops : []);
   const remainingStops = stops.filter((stop) => !resentStops.includes(stop));
   const canSkipResent = resentStops.length > 0 && remainingStops.length > 0;
 
   function createDraft(copiedStops: readonly Stop[], keepsCod: boolean): void {
     // The sheet still takes a second tap while it fades out.
-    if (!isVisible) return;
+    if (!visible) return;
     onClose();
     onCopy(copiedStops, keepsCod);
   }
@@ -98,7 +98,7 @@ export function CopySheet(props: CopySheetProps): ReactElement {
   );
 
   return (
-    <ModalSheet visible={isVisible} footer={footer} onClose={onClose}>
+    <ModalSheet visible={visible} footer={footer} onClose={onClose}>
       <SheetHeading
         icon={purpose === 'repeat' ? 'repeat' : 'refresh'}
         tone="success"

@@ -11,12 +11,12 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftActions, selectDraftByBatchId } from '@/store/slices/drafts';
 
 interface DeleteSheetProps {
-  isVisible: boolean;
+  visible: boolean;
   batchId: string;
   onClose: () => void;
 }
 
-export function DeleteSheet({ isVisible, batchId, onClose }: DeleteSheetProps): ReactElement {
+export function DeleteSheet({ visible, batchId, onClose }: DeleteSheetProps): ReactElement {
   const { t } = useTranslation('batches');
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
@@ -48,7 +48,7 @@ export function DeleteSheet({ isVisible, batchId, onClose }: DeleteSheetProps): 
 
   return (
     <ConfirmSheet
-      visible={isVisible}
+      visible={visible}
       tone="danger"
       icon="trash"
       title={t('delete.title')}

@@ -27,7 +27,7 @@ export function PickupPicker({ visible, draft, cityId, onClose }: PickupPickerPr
 
   return (
     <LocationPicker
-      isVisible={visible}
+      visible={visible}
       cityId={cityId}
       title={t('pickup.pickerTitle')}
       value={draft.pickup}

@@ -77,7 +77,7 @@ export function StopLocationField({
         }}
       />
       <LocationPicker
-        isVisible={isPickerOpen}
+        visible={isPickerOpen}
         cityId={cityId}
         value={location}
         pickup={pickup}

@@ -18,7 +18,7 @@ import { HeroSummary } from './HeroSummary';
 const HERO_ERROR_CODES = ['hero_offline', 'hero_unavailable'];
 
 interface AssignSheetProps {
-  isVisible: boolean;
+  visible: boolean;
   batch: Batch;
   /** The live record, so that the words follow a change of availability. */
   hero: Hero;
@@ -29,7 +29,7 @@ interface AssignSheetProps {
 }
 
 export function AssignSheet(props: AssignSheetProps): ReactElement {
-  const { isVisible, batch, hero, coveredCount, onClose, onFinish } = props;
+  const { visible, batch, hero, coveredCount, onClose, onFinish } = props;
   const { t } = useTranslation(['heroes', 'errors']);
   const dispatch = useAppDispatch();
   const getDurationText = useDurationText();
@@ -72,7 +72,7 @@ export function AssignSheet(props: AssignSheetProps): ReactElement {
 
   return (
     <ConfirmSheet
-      visible={isVisible}
+      visible={visible}
       icon={isBusy ? 'time' : 'bicycle'}
       tone={isBusy ? 'warning' : 'success'}
       title={t(isBusy ? 'confirm.busyTitle' : 'confirm.title', { name })}

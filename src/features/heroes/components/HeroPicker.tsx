@@ -110,7 +110,7 @@ export function HeroPicker(props: HeroPickerProps): ReactElement {
       {renderList()}
       {selectedHero && (
         <AssignSheet
-          isVisible={selection?.isSheetOpen ?? false}
+          visible={selection?.isSheetOpen ?? false}
           batch={batch}
           hero={selectedHero}
           coveredCount={countCoveredStops(selectedHero, area)}

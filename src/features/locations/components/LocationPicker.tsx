@@ -11,7 +11,7 @@ import { PickerFallback } from './PickerFallback';
 import { PickerMap, type PickerMapHandle, type PickerOptions } from './PickerMap';
 
 interface LocationPickerProps extends PickerOptions {
-  isVisible: boolean;
+  visible: boolean;
   cityId: string;
 }
 
@@ -36,11 +36,11 @@ function PickerContent({ cityId, mapRef, ...options }: PickerContentProps): Reac
 }
 
 /** The Map Picker. It starts afresh from `value` each time it is shown. */
-export function LocationPicker({ isVisible, ...props }: LocationPickerProps): ReactElement {
+export function LocationPicker({ visible, ...props }: LocationPickerProps): ReactElement {
   const { colorScheme } = useTheme();
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const isPresented = useModalPresentation(isVisible);
+  const isPresented = useModalPresentation(visible);
   const mapRef = useRef<PickerMapHandle>(null);
 
   function goBack(): void {

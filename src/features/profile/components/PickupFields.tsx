@@ -74,7 +74,7 @@ export function PickupFields({ form, startsOpen }: PickupFieldsProps): ReactElem
       )}
       {cityId && (
         <LocationPicker
-          isVisible={isPickerOpen}
+          visible={isPickerOpen}
           title={t('form.pickup')}
           cityId={cityId}
           value={pickup}

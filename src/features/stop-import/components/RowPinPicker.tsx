@@ -25,7 +25,7 @@ export function RowPinPicker({
   const pin = getPin(row);
   return (
     <LocationPicker
-      isVisible
+      visible
       cityId={context.cityId}
       pickup={context.pickup}
       // A pin outside the zones would open the map far from where the vendor has to choose.
