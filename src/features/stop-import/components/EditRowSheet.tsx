@@ -66,7 +66,7 @@ export function EditRowSheet({
           <ButtonRow
             buttons={[
               { variant: 'secondary', label: t('removeRow'), onPress: removeRow },
-              { label: t('edit.save'), onPress: () => saveRow() },
+              { label: t('edit.save'), onPress: () => void saveRow() },
             ]}
           />
         }

@@ -62,7 +62,7 @@ export function ListInput({
               variant: 'tinted',
               icon: 'document-outline',
               label: t('openFile'),
-              onPress: listImport.importFile,
+              onPress: () => void listImport.importFile(),
             },
           ]}
         />
