@@ -51,8 +51,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  // The first render of a test file loads every route.
-  testTimeout: 60_000,
+  // The first render of a test file loads every route, which takes minutes with a cold Babel cache.
+  testTimeout: 240_000,
   maxWorkers: process.env.CI ? '100%' : '50%',
   projects: [
     { ...nodeOptions, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/test/sync/**'] },

@@ -23,10 +23,13 @@ export interface ServiceArea {
   refetch: () => void;
 }
 
+/** In seconds. A reconnect or a return to the foreground still refetches. */
+const RARELY_CHANGED = { refetchOnMountOrArgChange: 3600 };
+
 export function useServiceArea(cityId: string | null | undefined): ServiceArea {
   const cityQuery = cityId ? { cityId } : skipToken;
-  const citiesResult = useListCitiesQuery();
-  const zonesResult = useListZonesQuery(cityQuery);
+  const citiesResult = useListCitiesQuery(undefined, RARELY_CHANGED);
+  const zonesResult = useListZonesQuery(cityQuery, RARELY_CHANGED);
   const tariffResult = useGetTariffQuery(cityQuery);
 
   const zones = zonesResult.currentData?.items;

@@ -49,8 +49,10 @@ export function unlinkDraft(draftId: string, batch: Batch | null): AppThunk<stri
   return (dispatch, getState) => {
     const draft = selectDraftIncludingDeleted(getState(), draftId);
     if (!draft) return null;
+    // First, because an invalidation waits for running queries, and the next lines start some.
+    dispatch(api.util.invalidateTags([{ type: 'StopList', id: draft.batchId }]));
     dispatch(batch ? storeChangedBatch(batch) : removeCachedBatch(draft.batchId));
-    dispatch(api.util.invalidateTags([{ type: 'StopList', id: draft.batchId }, 'Recipients']));
+    dispatch(api.util.invalidateTags(['Recipients']));
 
     const hasEdits =
       hasUnsyncedContent(draft) || selectEditedStopIds(getState(), draftId).length > 0;
