@@ -26,7 +26,7 @@ export function createChatLines(lineCount: number): string[] {
   });
 }
 
-async function copyToClipboard(page: Page, lines: string[]): Promise<void> {
+export async function copyToClipboard(page: Page, lines: string[]): Promise<void> {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate((text) => navigator.clipboard.writeText(text), lines.join('\n'));
 }
