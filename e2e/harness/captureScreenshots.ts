@@ -28,10 +28,9 @@ export async function captureScreenshots(
 ): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    if (subject) {
-      await waitForLayout(page);
-      await subject.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    }
+    // The app can miss a change of colour scheme that shares a frame with a resize.
+    await waitForLayout(page);
+    await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);

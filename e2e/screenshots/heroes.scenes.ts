@@ -35,6 +35,7 @@ test('picker', async ({ page, createVendor, openApp, network, capture }) => {
   await page.getByRole('button', { name: 'Zone', exact: true }).click();
   await capture('zones');
   await page.getByRole('radio', { name: 'Any zone' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByPlaceholder(SEARCH_PLACEHOLDER).fill('');
   await network.goOffline();

@@ -42,7 +42,7 @@ export function BatchCard({ batch, details, preview, onPress }: BatchCardProps):
 
   return (
     <Card testID="batch-card" style={styles.card} onPress={onPress}>
-      <View>
+      <View style={styles.summary}>
         <View style={styles.heading}>
           <Text variant="subtitle" tabular>
             {batch.reference ?? t('card.draftTitle')}
@@ -115,6 +115,7 @@ function Amount({ label, amount }: { label: string; amount: number | null }): Re
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  summary: { gap: spacing.xxs },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,7 @@ export function Badge({ label, tone, icon, style }: BadgeProps): ReactElement {
         <Text
           variant="captionStrong"
           color={tone}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.label}
         >

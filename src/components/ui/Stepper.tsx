@@ -23,7 +23,7 @@ export interface Step {
 const STEP_ICONS: Record<StepState, { name: IconName; color: ColorName }> = {
   done: { name: 'checkmark-circle', color: 'primary' },
   current: { name: 'radio-button-on', color: 'primary' },
-  upcoming: { name: 'ellipse-outline', color: 'textDisabled' },
+  upcoming: { name: 'ellipse-outline', color: 'textSecondary' },
   failed: { name: 'close-circle', color: 'danger' },
 };
 

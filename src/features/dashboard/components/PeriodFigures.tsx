@@ -61,9 +61,9 @@ function FiguresSkeleton({ isCompact }: { isCompact: boolean }): ReactElement {
     <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={isCompact ? 70 : 201} radius={radii.card} />
       <View style={styles.tiles}>
-        <Skeleton height={66} radius={radii.card} style={styles.tile} />
-        <Skeleton height={66} radius={radii.card} style={styles.tile} />
-        <Skeleton height={66} radius={radii.card} style={styles.tile} />
+        <Skeleton height={74} radius={radii.card} style={styles.tile} />
+        <Skeleton height={74} radius={radii.card} style={styles.tile} />
+        <Skeleton height={74} radius={radii.card} style={styles.tile} />
       </View>
     </SkeletonGroup>
   );

@@ -40,12 +40,12 @@ export function HeroSummary({ hero, batch, coveredCount, now }: HeroSummaryProps
     <View accessible style={styles.summary}>
       <Avatar name={hero.fullName} statusTone={tone} />
       <View style={styles.labels}>
-        <Text variant="bodyStrong">
-          {hero.fullName}{' '}
+        <View style={styles.name}>
+          <Text variant="bodyStrong">{hero.fullName}</Text>
           <Text variant="caption" color="textSecondary">
             {hero.heroCode}
           </Text>
-        </Text>
+        </View>
         <Text variant="caption" color="textSecondary">
           <Text variant="captionStrong" color={tone}>
             {t(`availability.${hero.availability}`)}
@@ -76,6 +76,7 @@ export function HeroSummary({ hero, batch, coveredCount, now }: HeroSummaryProps
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   labels: { flex: 1, gap: spacing.xxs },
   coverage: { marginTop: spacing.xs },
 });
