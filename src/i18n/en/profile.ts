@@ -82,6 +82,7 @@ export const profile = {
     removeTitle: 'Remove this photo?',
     removeMessage: 'Heroes will have only your pin and address to find you.',
     removeConfirm: 'Yes, remove it',
+    keep: 'Keep photo',
     offline: 'Connect to the internet to change your photo.',
     saved: 'Photo saved',
     removed: 'Photo removed',

@@ -24,13 +24,13 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'link' }): R
       <Button
         variant={variant}
         size="small"
-        icon={variant === 'link' ? undefined : 'log-out'}
+        icon={variant === 'link' ? undefined : 'log-out-outline'}
         label={t('signOut.action')}
         onPress={() => setIsAsking(true)}
       />
       <ConfirmSheet
         visible={isAsking}
-        icon={losesDrafts ? 'cloud-offline' : 'log-out-outline'}
+        icon={losesDrafts ? 'cloud-offline' : 'log-out'}
         tone={losesDrafts ? 'danger' : 'neutral'}
         title={
           losesDrafts ? t('signOut.unsyncedTitle', { count: unsyncedCount }) : t('signOut.title')

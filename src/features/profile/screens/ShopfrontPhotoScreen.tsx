@@ -59,6 +59,7 @@ export function ShopfrontPhotoScreen(): ReactElement {
         title={t('photo.removeTitle')}
         message={t('photo.removeMessage')}
         confirmLabel={t('photo.removeConfirm')}
+        cancelLabel={t('photo.keep')}
         onCancel={() => setIsConfirmingRemoval(false)}
         onConfirm={() => {
           setIsConfirmingRemoval(false);
