@@ -65,7 +65,7 @@ export function createDraftStorage(storage: KeyValueStorage, vendorId: string): 
     return loaded;
   }
 
-  async function load(): Promise<DraftsState> {
+  async function loadDrafts(): Promise<DraftsState> {
     const { valuesByName, damagedNames, hasReadError } = await readEntries();
     const chunksById = new Map<string, Chunk>();
     for (const [name, value] of valuesByName) {
@@ -109,7 +109,7 @@ export function createDraftStorage(storage: KeyValueStorage, vendorId: string): 
     );
   }
 
-  async function save(state: DraftsState): Promise<void> {
+  async function saveDrafts(state: DraftsState): Promise<void> {
     const entries = new Map<string, StoredEntry>();
     const newChunks = new Map<string, unknown>();
     const changedValues = new Map<string, unknown>();
@@ -162,5 +162,5 @@ export function createDraftStorage(storage: KeyValueStorage, vendorId: string): 
     for (const name of obsoleteNames) removableNames.delete(name);
   }
 
-  return { load, save };
+  return { load: loadDrafts, save: saveDrafts };
 }

@@ -49,7 +49,7 @@ export function usePlaceIndex(cityId: string | null | undefined): PlaceIndexStat
   const loader = city && getLoader(dispatch, files, city);
 
   useEffect(() => {
-    void loader?.load(isOnline);
+    void loader?.loadIndex(isOnline);
   }, [loader, isOnline]);
 
   const state = useSyncExternalStore(loader?.subscribe ?? subscribeToNothing, () =>

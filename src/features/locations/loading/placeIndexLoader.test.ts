@@ -23,7 +23,7 @@ function createLoader({
 
 async function createFilesWithSavedList() {
   const { loader, files } = createLoader();
-  await loader.load(true);
+  await loader.loadIndex(true);
   return files;
 }
 
@@ -39,7 +39,7 @@ it('indexes the bundled places before loading', () => {
 it('adds the downloaded places to the index', async () => {
   const { loader } = createLoader();
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
@@ -47,7 +47,7 @@ it('adds the downloaded places to the index', async () => {
 it('indexes the saved list while offline', async () => {
   const { loader } = createLoader({ files: await createFilesWithSavedList() });
 
-  await loader.load(false);
+  await loader.loadIndex(false);
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
@@ -55,7 +55,7 @@ it('indexes the saved list while offline', async () => {
 it('revalidates the saved list with its ETag', async () => {
   const { loader, downloadPlaceList } = createLoader({ files: await createFilesWithSavedList() });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(downloadPlaceList).toHaveBeenCalledWith('"1"');
 });
@@ -64,7 +64,7 @@ it('keeps the saved list when the server reports no change', async () => {
   const files = await createFilesWithSavedList();
   const { loader } = createLoader({ files, downloadPlaceList: async () => null });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
@@ -72,17 +72,17 @@ it('keeps the saved list when the server reports no change', async () => {
 it('downloads once for concurrent loads', async () => {
   const { loader, downloadPlaceList } = createLoader();
 
-  await Promise.all([loader.load(true), loader.load(true)]);
+  await Promise.all([loader.loadIndex(true), loader.loadIndex(true)]);
 
   expect(downloadPlaceList).toHaveBeenCalledTimes(1);
 });
 
 it('revalidates after PLACE_LIST_FRESH_MS', async () => {
   const { loader, downloadPlaceList } = createLoader();
-  await loader.load(true);
+  await loader.loadIndex(true);
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + PLACE_LIST_FRESH_MS);
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(downloadPlaceList).toHaveBeenCalledTimes(2);
 });
@@ -90,7 +90,7 @@ it('revalidates after PLACE_LIST_FRESH_MS', async () => {
 it('stops loading when the download fails', async () => {
   const { loader } = createLoader({ downloadPlaceList: jest.fn().mockRejectedValue(new Error()) });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(loader.getState().isLoading).toBe(false);
 });
@@ -100,9 +100,9 @@ it('retries a failed download on the next load', async () => {
   const { loader } = createLoader({
     downloadPlaceList: downloadPlaceList.mockResolvedValue(placeList),
   });
-  await loader.load(true);
+  await loader.loadIndex(true);
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
@@ -111,7 +111,7 @@ it('downloads without an ETag when the saved file is truncated', async () => {
   const files = { ...createFiles(), readCacheFile: async () => '{"etag":"1","items":[{"na' };
   const { loader, downloadPlaceList } = createLoader({ files });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(downloadPlaceList).toHaveBeenCalledWith(null);
 });
@@ -120,7 +120,7 @@ it('indexes the downloaded list when the file cannot be written', async () => {
   const files = { ...createFiles(), writeCacheFile: jest.fn().mockRejectedValue(new Error()) };
   const { loader } = createLoader({ files });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(searchNames(loader, 'Adjoa')).toEqual(['Adjoa Bakery']);
 });
@@ -129,7 +129,7 @@ it('does not save a response that is not a place list', async () => {
   const files = { ...createFiles(), writeCacheFile: jest.fn() };
   const { loader } = createLoader({ files, downloadPlaceList: async () => ({ etag: '"2"' }) });
 
-  await loader.load(true);
+  await loader.loadIndex(true);
 
   expect(files.writeCacheFile).not.toHaveBeenCalled();
 });

@@ -27,7 +27,7 @@ export interface PlaceIndexLoader {
   getState: () => PlaceIndexState;
   subscribe: (listener: () => void) => () => void;
   /** Indexes the saved list, then revalidates it if `isOnline`. Calls run one after another. */
-  load: (isOnline: boolean) => Promise<void>;
+  loadIndex: (isOnline: boolean) => Promise<void>;
 }
 
 export function createPlaceIndexLoader(sources: PlaceIndexSources): PlaceIndexLoader {
@@ -67,7 +67,7 @@ export function createPlaceIndexLoader(sources: PlaceIndexSources): PlaceIndexLo
     }
   }
 
-  function load(isOnline: boolean): Promise<void> {
+  function loadIndex(isOnline: boolean): Promise<void> {
     queue ??= readPlaceListFile(files, cityId).then(indexPlaceList);
     queue = queue.then(async () => {
       if (isOnline) await revalidatePlaceList();
@@ -82,6 +82,6 @@ export function createPlaceIndexLoader(sources: PlaceIndexSources): PlaceIndexLo
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    load,
+    loadIndex,
   };
 }
