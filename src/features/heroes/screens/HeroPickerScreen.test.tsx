@@ -61,7 +61,7 @@ describe('the list', () => {
     await renderPicker();
 
     expect(screen.getAllByTestId('hero-row')[0]).toHaveTextContent(
-      /Esi Quaye H-205Busy · 2 active batchesEast Legon.*Covers 1 of 2 stops/,
+      /Esi QuayeH-205Busy · 2 active batchesEast Legon.*Covers 1 of 2 stops/,
     );
   });
 
