@@ -74,7 +74,7 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
     if (!signal.aborted) logger.warn({ err: error }, 'LISTEN connection failed');
   }
 
-  async function reconnect(): Promise<pg.Client | null> {
+  async function reconnectClient(): Promise<pg.Client | null> {
     while (!signal.aborted) {
       try {
         await delay(RECONNECT_DELAY_MS, undefined, { signal });
@@ -90,7 +90,7 @@ export async function startListener(options: ListenerOptions): Promise<Listener>
   }
 
   async function maintainConnection(firstClient: pg.Client): Promise<void> {
-    for (let client: pg.Client | null = firstClient; client; client = await reconnect()) {
+    for (let client: pg.Client | null = firstClient; client; client = await reconnectClient()) {
       const healthChecks = runHealthChecks(client, healthCheckIntervalMs, signal);
       await Promise.race([once(client, 'end'), healthChecks]).catch(logFailure);
       await client.end();

@@ -7,12 +7,12 @@ import { useTestServer } from '../support/test-server.ts';
 
 const server = useTestServer();
 
-function run(...args) {
+function runCommand(...args) {
   return runAdminCommand(server, ...args);
 }
 
 async function runForJson(...args) {
-  return JSON.parse(await run(...args, '--json'));
+  return JSON.parse(await runCommand(...args, '--json'));
 }
 
 describe('list-vendors', () => {
@@ -28,7 +28,7 @@ describe('list-vendors', () => {
     const input = buildVendorInput(vendor.cityId, { businessName: 'Chop\u001b[2JBar' });
     await vendor.client.put('/vendor').send(input);
 
-    expect(await run('list-vendors')).toContain('Chop [2JBar');
+    expect(await runCommand('list-vendors')).toContain('Chop [2JBar');
   });
 });
 
@@ -36,7 +36,13 @@ describe('set-approval', () => {
   it('stores the status and the note for the vendor to read', async () => {
     const vendor = await createVendor(server, { approvalStatus: 'pending' });
 
-    await run('set-approval', vendor.email.toUpperCase(), 'rejected', '--note', 'No licence');
+    await runCommand(
+      'set-approval',
+      vendor.email.toUpperCase(),
+      'rejected',
+      '--note',
+      'No licence',
+    );
 
     const { body } = await vendor.client.get('/vendor');
     expect(body).toMatchObject({ approvalStatus: 'rejected', rejectionNote: 'No licence' });
@@ -44,7 +50,7 @@ describe('set-approval', () => {
 
   it('clears the note on approval', async () => {
     const { email } = await createVendor(server);
-    await run('set-approval', email, 'rejected', '--note', 'No licence');
+    await runCommand('set-approval', email, 'rejected', '--note', 'No licence');
 
     expect(await runForJson('set-approval', email, 'approved')).toMatchObject({
       rejectionNote: null,
@@ -54,11 +60,13 @@ describe('set-approval', () => {
   it('refuses a note that the vendor would never see', async () => {
     const { email } = await createVendor(server);
 
-    await expect(run('set-approval', email, 'approved', '--note', 'Hi')).rejects.toThrow(/note/);
+    await expect(runCommand('set-approval', email, 'approved', '--note', 'Hi')).rejects.toThrow(
+      /note/,
+    );
   });
 
   it('names an unknown email', async () => {
-    await expect(run('set-approval', 'no@example.com', 'approved')).rejects.toThrow(
+    await expect(runCommand('set-approval', 'no@example.com', 'approved')).rejects.toThrow(
       'No account has the email no@example.com',
     );
   });
@@ -66,7 +74,9 @@ describe('set-approval', () => {
   it('refuses an account without a profile', async () => {
     const { email } = await createAccount(server);
 
-    await expect(run('set-approval', email, 'approved')).rejects.toThrow(/not saved a profile/);
+    await expect(runCommand('set-approval', email, 'approved')).rejects.toThrow(
+      /not saved a profile/,
+    );
   });
 });
 
@@ -93,7 +103,7 @@ describe('set-tariff', () => {
 
 describe('set-city', () => {
   it('changes only what the options name', async () => {
-    await run('set-city', 'Accra', '--no-active');
+    await runCommand('set-city', 'Accra', '--no-active');
 
     const city = await runForJson('set-city', 'Accra', '--center', '5.6037,-0.187');
 
@@ -101,7 +111,9 @@ describe('set-city', () => {
   });
 
   it('refuses a centre with swapped coordinates', async () => {
-    await expect(run('set-city', 'Accra', '--center', '-0.187,5.6')).rejects.toThrow(/LAT,LNG/);
+    await expect(runCommand('set-city', 'Accra', '--center', '-0.187,5.6')).rejects.toThrow(
+      /LAT,LNG/,
+    );
   });
 });
 

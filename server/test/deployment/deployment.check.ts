@@ -39,8 +39,8 @@ async function runNpm(args: string[], variables = {}): Promise<string> {
 
 beforeAll(async () => {
   directory = await mkdtemp(join(tmpdir(), 'soma-deployment-'));
-  const filter = (path) => !IGNORED_NAMES.includes(basename(path));
-  await cp(SERVER_DIRECTORY, directory, { recursive: true, filter });
+  const isCopied = (path) => !IGNORED_NAMES.includes(basename(path));
+  await cp(SERVER_DIRECTORY, directory, { recursive: true, filter: isCopied });
   await runNpm(['ci', '--include=dev', ...INSTALL_OPTIONS]);
   await runNpm(['run', 'build']);
   await runNpm(['prune', '--omit=dev', ...INSTALL_OPTIONS]);
@@ -49,7 +49,7 @@ beforeAll(async () => {
 afterAll(() => rm(directory, { recursive: true }));
 
 /** Migrates and starts two instances at once, on an empty database. */
-async function deploy() {
+async function deployServer() {
   const inbox = await startSmtpListener();
   const variables = {
     NODE_ENV: 'production',
@@ -100,14 +100,14 @@ describe('a deployed copy of the server', () => {
   });
 
   it('starts without any data', async () => {
-    const pool = createPool((await deploy()).databaseUrl, createLogger('silent'));
+    const pool = createPool((await deployServer()).databaseUrl, createLogger('silent'));
     onTestFinished(() => pool.end());
 
     expect(Object.values(await readAllRows(pool)).flat()).toEqual([]);
   });
 
   it('carries a delivery across two instances after the operator commands', async () => {
-    const { instances, inbox, runAdmin } = await deploy();
+    const { instances, inbox, runAdmin } = await deployServer();
     await writeImportFiles();
     await runAdmin('import-zones zones.geojson');
     await runAdmin('import-places places.csv');

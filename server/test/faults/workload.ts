@@ -53,19 +53,22 @@ export async function runWorkload(server: TestServer, options: WorkloadOptions) 
   }
 
   async function completeBatch({ vendor, hero }) {
-    const write = (method, path, body) =>
+    const sendWrite = (method, path, body) =>
       sendUntilAnswered(vendor.token, (client) => client[method](path).send(body));
     const input = buildBatchInput();
     const path = `/batches/${input.id}`;
 
-    let batch = await write('post', '/batches', input);
+    let batch = await sendWrite('post', '/batches', input);
     while (input.stops.length < STOP_COUNT) {
       input.stops.unshift(buildStopInput());
-      batch = await write('put', path, { ...input, version: batch.version });
+      batch = await sendWrite('put', path, { ...input, version: batch.version });
     }
     const expectedTotalCost = batch.totalCost;
-    batch = await write('post', `${path}/submit`, { version: batch.version, expectedTotalCost });
-    await write('post', `${path}/assign`, { version: batch.version, heroId: hero.id });
+    batch = await sendWrite('post', `${path}/submit`, {
+      version: batch.version,
+      expectedTotalCost,
+    });
+    await sendWrite('post', `${path}/assign`, { version: batch.version, heroId: hero.id });
     for (const stop of input.stops) {
       await sendUntilAnswered(hero.token, (client) => startStop({ ...hero, client }, stop));
       await sendUntilAnswered(hero.token, (client) => deliverStop({ ...hero, client }, stop));

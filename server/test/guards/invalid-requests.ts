@@ -10,14 +10,14 @@ export interface InvalidRequest {
   request: OperationRequest;
 }
 
-function sample<Value>(arbitrary: fc.Arbitrary<Value>): Value[] {
+function generateSamples<Value>(arbitrary: fc.Arbitrary<Value>): Value[] {
   return fc.sample(arbitrary, { seed: PROPERTY_OPTIONS.seed, numRuns: 3 });
 }
 
 const NESTING_DEPTH = 20_000;
 const DEEP_ARRAY_JSON = '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH);
 
-const RANDOM_TEXTS = sample(fc.string({ unit: 'grapheme', minLength: 8 }));
+const RANDOM_TEXTS = generateSamples(fc.string({ unit: 'grapheme', minLength: 8 }));
 
 /** Invalid in every text field. */
 const INVALID_TEXTS = ['x'.repeat(5000), ...RANDOM_TEXTS.map((text) => `${text}\0`)];
@@ -46,8 +46,8 @@ const INVALID_IMAGES = [
   PHOTO.subarray(0, -20),
   Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
   await createImage().gif().toBuffer(),
-  ...sample(fc.uint8Array({ minLength: 64 })).map((bytes) => Buffer.from(bytes)),
-  ...sample(fc.uint8Array()).map((bytes) => Buffer.concat([PHOTO.subarray(0, 4), bytes])),
+  ...generateSamples(fc.uint8Array({ minLength: 64 })).map((bytes) => Buffer.from(bytes)),
+  ...generateSamples(fc.uint8Array()).map((bytes) => Buffer.concat([PHOTO.subarray(0, 4), bytes])),
 ];
 
 /** JSON source text, which can express what JSON.stringify cannot, such as 1e999. */
@@ -158,7 +158,7 @@ export function listInvalidRequests(
   valid: OperationRequest,
 ): InvalidRequest[] {
   const invalidRequests: InvalidRequest[] = [];
-  function add(fieldName: string, changes: OperationRequest[]): void {
+  function addRequests(fieldName: string, changes: OperationRequest[]): void {
     for (const change of changes) {
       const description = `${operation.operationId} ${fieldName} ${JSON.stringify(change)}`;
       invalidRequests.push({
@@ -169,16 +169,16 @@ export function listInvalidRequests(
   }
 
   for (const parameter of operation.parameters ?? []) {
-    add(parameter.name, listInvalidParameters(parameter, valid));
+    addRequests(parameter.name, listInvalidParameters(parameter, valid));
   }
   const content = operation.requestBody?.content;
-  if (content) add('body', listUnreadableBodies(valid));
+  if (content) addRequests('body', listUnreadableBodies(valid));
   if (content?.['multipart/form-data']) {
-    add('form', listInvalidForms(content['multipart/form-data'].schema, valid));
+    addRequests('form', listInvalidForms(content['multipart/form-data'].schema, valid));
   }
   if (content?.['application/json']) {
     for (const { path, json } of listInvalidJson(content['application/json'].schema, valid.body)) {
-      add(path, [{ body: json }]);
+      addRequests(path, [{ body: json }]);
     }
   }
   return invalidRequests;

@@ -19,8 +19,8 @@ function addSubscriber(registry, vendorId, { bufferedAmount = 0, isAttached = tr
   const subscriber = new Subscriber({ vendorId, sessionId: 'session-1' }, socket);
   subscriber.access = { approvalStatus: 'approved', cityId: 'accra' };
   const eventTypes = [];
-  const send = (message) => eventTypes.push(JSON.parse(message).type);
-  if (isAttached) subscriber.attach({ bufferedAmount, send, on: () => {} });
+  const recordEvent = (message) => eventTypes.push(JSON.parse(message).type);
+  if (isAttached) subscriber.attach({ bufferedAmount, send: recordEvent, on: () => {} });
   registry.add(subscriber);
   return { socket, eventTypes };
 }

@@ -52,7 +52,7 @@ export class FaultyNetwork {
   }
 
   async deliverDelayed(): Promise<void> {
-    for (const send of this.delayedRequests.splice(0)) await send();
+    for (const sendUpstream of this.delayedRequests.splice(0)) await sendUpstream();
   }
 
   private async forwardRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
@@ -60,7 +60,7 @@ export class FaultyNetwork {
     const headers = Object.entries(request.headers).filter(([name]) =>
       FORWARDED_HEADERS.includes(name),
     );
-    async function send(): Promise<{ status: number; responseText: string }> {
+    async function sendUpstream(): Promise<{ status: number; responseText: string }> {
       const init = { method: request.method, headers: headers as [string, string][], body };
       const upstream = await fetch(`${process.env.SYNC_TEST_API_URL}${request.url}`, init);
       return { status: upstream.status, responseText: await upstream.text() };
@@ -69,10 +69,10 @@ export class FaultyNetwork {
     const requestLine = `${request.method} ${request.url}`;
     this.requestLines.push(requestLine);
     const fault = await this.chooseFault(requestLine);
-    if (fault === 'delay_request') this.delayedRequests.push(send);
+    if (fault === 'delay_request') this.delayedRequests.push(sendUpstream);
     if (fault === 'delay_request' || fault === 'drop_request') return void response.destroy();
-    if (fault === 'repeat_request') await send();
-    const { status, responseText } = await send();
+    if (fault === 'repeat_request') await sendUpstream();
+    const { status, responseText } = await sendUpstream();
     if (fault === 'drop_response') response.destroy();
     else response.writeHead(status, { Connection: 'close' }).end(responseText);
   }
