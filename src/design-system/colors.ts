@@ -39,6 +39,8 @@ export const lightColors = {
   surfaceTinted: '#F1F6F3',
   surfaceDisabled: '#EDF1EF',
   border: '#DCE6E1',
+  /** Only this outline shows where a field is, so it needs a contrast of 3:1. */
+  inputBorder: '#85978F',
   textPrimary: '#0E1F1A',
   textSecondary: '#52655F',
   textDisabled: '#8FA09A',
@@ -59,6 +61,7 @@ export const darkColors: Colors = {
   surfaceTinted: '#1A2A25',
   surfaceDisabled: '#1F2E29',
   border: '#263932',
+  inputBorder: '#5C726A',
   textPrimary: '#F1F6F3',
   textSecondary: '#A9BCB5',
   textDisabled: '#6B7F78',

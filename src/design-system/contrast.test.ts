@@ -1,6 +1,7 @@
 import { themes } from './theme';
 
 const WCAG_AA_RATIO = 4.5;
+const WCAG_AA_CONTROL_RATIO = 3;
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -29,6 +30,15 @@ describe.each(Object.values(themes))('$colorScheme theme', ({ colors, tones }) =
   ] as const)('%s is readable on %s', (text, background) => {
     expect(calculateContrastRatio(colors[text], colors[background])).toBeGreaterThan(WCAG_AA_RATIO);
   });
+
+  it.each(['background', 'surface'] as const)(
+    "a field's outline is visible on %s",
+    (background) => {
+      expect(calculateContrastRatio(colors.inputBorder, colors[background])).toBeGreaterThan(
+        WCAG_AA_CONTROL_RATIO,
+      );
+    },
+  );
 
   it.each(Object.entries(tones))('%s is readable on its own background', (_name, tone) => {
     expect(calculateContrastRatio(tone.foreground, tone.background)).toBeGreaterThan(WCAG_AA_RATIO);

@@ -15,7 +15,7 @@ export const useInputStyles = createThemedStyles(({ colors, tones }) => ({
     minHeight: sizes.input,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
