@@ -58,6 +58,11 @@ export class Network {
     );
   }
 
+  /** Answers matching requests with an empty list, for data that all tests share. */
+  async returnEmptyList(pattern: RequestPattern): Promise<void> {
+    await this.interceptRequests(pattern, (route) => route.fulfill({ json: { items: [] } }));
+  }
+
   /** Lets the server apply matching requests, then discards its responses. */
   async dropResponses(pattern: RequestPattern): Promise<void> {
     await this.interceptRequests(pattern, async (route) => {
@@ -66,7 +71,7 @@ export class Network {
     });
   }
 
-  /** Ends `holdRequests`, `failRequests` and `dropResponses`. */
+  /** Ends every interception above. */
   async restoreRequests(): Promise<void> {
     await this.context.unroute(`${BUNDLED_API_URL}/**`);
   }

@@ -75,3 +75,18 @@ test('long names and large amounts', async ({ page, createVendor, operator, open
   await expect(getBatchCards(page, 'batches')).toBeVisible();
   await capture('large');
 });
+
+test('a failed next page', async ({ page, createVendor, openApp, network, capture }) => {
+  const vendor = await createVendor();
+  await Promise.all(Array.from({ length: 35 }, () => vendor.createSubmittedBatch({ stops: 1 })));
+  await openApp(vendor, '/batches');
+  await getBatchCards(page, 'batches').first().hover();
+  await network.failRequests('GET /batches');
+
+  const failureNotice = page.getByText('Older batches didn’t load.');
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(failureNotice).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await capture('next-page-failed', failureNotice);
+});

@@ -15,6 +15,8 @@ const REMOTE_CHANGES: Record<string, (vendor: VendorApi, draft: Batch) => Promis
     }),
   submitted: (vendor, { id, version, totalCost }) =>
     vendor.request('POST', `/batches/${id}/submit`, { version, expectedTotalCost: totalCost }),
+  cancelled: (vendor, { id, version }) =>
+    vendor.request('POST', `/batches/${id}/cancel`, { version }),
   deleted: (vendor, { id }) => vendor.request('DELETE', `/batches/${id}`),
 };
 

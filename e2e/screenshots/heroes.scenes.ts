@@ -76,6 +76,11 @@ test('loading and errors', async ({ page, createVendor, openApp, network, captur
   await expect(page.getByText('This didn’t load')).toBeVisible();
   await capture('error');
 
+  await network.returnEmptyList('GET /heroes');
+  await page.reload();
+  await expect(page.getByText('No heroes in Accra yet')).toBeVisible();
+  await capture('no-heroes');
+
   await vendor.request('POST', `/batches/${batch.id}/cancel`, { version: batch.version });
   await expect(page.getByText('This batch can’t be assigned')).toBeVisible();
   await capture('closed');

@@ -29,6 +29,11 @@ test('setup without cities', async ({ page, openApp, network, capture }) => {
   await page.reload();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('setup-error');
+
+  await network.returnEmptyList('GET /cities');
+  await page.reload();
+  await expect(page.getByText('Soma isn’t in any city yet')).toBeVisible();
+  await capture('setup-no-cities');
 });
 
 for (const approvalStatus of ['approved', 'pending', 'rejected', 'suspended'] as const) {
