@@ -47,7 +47,8 @@ export const profile = {
     invalidFields_one: '1 detail above needs a look.',
     invalidFields_other: '{{count}} details above need a look.',
     noCitiesTitle: 'Soma isn’t in any city yet',
-    noCitiesMessage: 'Your account is saved. Please check again soon.',
+    noCitiesMessage: 'Your account is saved and will be ready when we open.',
+    noCitiesAction: 'Check again',
   },
   setup: {
     title: 'Your business',

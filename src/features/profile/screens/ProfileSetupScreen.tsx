@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScrollView, Header, Screen } from '@/components/layout';
-import { Button, Card, ErrorView, Stepper, Text } from '@/components/ui';
+import { Button, Card, EmptyView, ErrorView, Stepper, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useListCitiesQuery, type City } from '@/store/api';
 
@@ -22,15 +22,18 @@ export function ProfileSetupScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (data?.items.length) return <SetupForm cities={data.items} />;
-    if (!data && !isError) return <ProfileFormSkeleton />;
-    return (
-      <ErrorView
-        title={data && t('form.noCitiesTitle')}
-        message={data ? t('form.noCitiesMessage') : getErrorMessage(error)}
-        retrying={isFetching}
-        onRetry={() => void refetch()}
-      />
-    );
+    const onRetry = (): void => void refetch();
+    if (data) {
+      return (
+        <EmptyView
+          title={t('form.noCitiesTitle')}
+          message={t('form.noCitiesMessage')}
+          action={{ label: t('form.noCitiesAction'), loading: isFetching, onPress: onRetry }}
+        />
+      );
+    }
+    if (!isError) return <ProfileFormSkeleton />;
+    return <ErrorView message={getErrorMessage(error)} retrying={isFetching} onRetry={onRetry} />;
   }
 
   return (
