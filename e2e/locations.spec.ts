@@ -20,7 +20,7 @@ test.describe('with a new vendor', () => {
     await openStopPicker(page);
   });
 
-  test('acceptance 4: a pin in Togo disables Confirm and shows the outside-area message', async ({
+  test('acceptance check 4: a pin in Togo disables Confirm and shows the outside-area message', async ({
     page,
   }) => {
     await tapMapAt(page, TOGO_POINT);
