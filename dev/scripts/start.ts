@@ -27,8 +27,13 @@ const COMMANDS: ConcurrentlyCommandInput[] = [
   {
     name: 'api',
     command: 'tsx dev/server/main.ts --sample-history',
-    // Every interface, so that a phone on the same network can connect.
-    env: { PORT: API_PORT, HOST: process.env.HOST ?? '0.0.0.0' },
+    env: {
+      PORT: API_PORT,
+      // Every interface, so that a phone on the same network can connect.
+      HOST: process.env.HOST ?? '0.0.0.0',
+      // A line per request would scroll the addresses and printed mail out of view.
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    },
   },
   { name: 'riders', command: 'tsx dev/server/simulate-riders.ts', env: { API_URL } },
   {
